@@ -1,0 +1,4 @@
+export * from "./eraseUser";
+export * from "./plan";
+export * from "./signInCode";
+export * from "./userViews";

@@ -1,0 +1,4 @@
+export * from "./layout";
+export * from "./placeQualifiers";
+export * from "./progression";
+export * from "./traverseBracket";

@@ -1,0 +1,3 @@
+export * from "./announcements";
+export * from "./photos";
+export * from "./sponsors";

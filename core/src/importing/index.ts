@@ -1,0 +1,2 @@
+export * from "./parseImport";
+export type { ImportMode, ImportProblem } from "./types";

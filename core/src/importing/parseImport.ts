@@ -1,0 +1,61 @@
+import { nameField, playerInput, type PlayerInput } from "../contract";
+import { toNameKey } from "../lib";
+import { isSamePlayer } from "../teams";
+import { parseList } from "./parseList";
+import { parseTable } from "./parseTable";
+import type { ImportMode, ImportProblem, ImportRecord } from "./types";
+
+export type ImportedTeam = { name: string; players: PlayerInput[] };
+
+/** In "roster" mode there is at most one team, and its name is empty. */
+export type ImportResult = { teams: ImportedTeam[]; problems: ImportProblem[] };
+
+const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u2060\ufeff]/g;
+const UNDECODABLE_CHARACTERS = /[\ufffd\0]/;
+
+export function parseImport(rawText: string, mode: ImportMode): ImportResult {
+  const text = rawText.replace(INVISIBLE_CHARACTERS, "").replace(/\r\n?/g, "\n").normalize();
+  const teams = new Map<string, ImportedTeam>();
+  const problems: ImportProblem[] = [];
+  for (const line of parseTable(text, mode) ?? parseList(text, mode)) {
+    const cause = "cause" in line ? line.cause : addRecord(teams, line, mode);
+    if (cause) problems.push({ lineNumber: line.lineNumber, text: line.text, cause });
+  }
+  return { teams: [...teams.values()], problems };
+}
+
+/** Adds `record` to `teams`, or returns why it cannot be used. */
+function addRecord(
+  teams: Map<string, ImportedTeam>,
+  record: ImportRecord,
+  mode: ImportMode,
+): ImportProblem["cause"] | null {
+  const teamName = mode === "teams" ? (record.teamName ?? "") : "";
+  const { playerName = "", number: numberText, isGoalkeeper = false } = record;
+  if (UNDECODABLE_CHARACTERS.test(record.text)) return "encoding";
+  if (mode === "teams" && !teamName) return playerName ? "missing_team" : "missing_name";
+  if (!playerName && (mode === "roster" || numberText)) return "missing_name";
+  if ([teamName, playerName].some((name) => name && !nameField.safeParse(name).success))
+    return "invalid_name";
+
+  const number = parseShirtNumber(numberText);
+  if (!playerInput.shape.number.safeParse(number).success) return "invalid_number";
+
+  const existingTeam = teams.get(toNameKey(teamName));
+  const player = { name: playerName, number, isGoalkeeper };
+  if (
+    existingTeam &&
+    (!playerName || existingTeam.players.some((other) => isSamePlayer(other, player)))
+  )
+    return "duplicate";
+  const team = existingTeam ?? { name: teamName, players: [] };
+  teams.set(toNameKey(teamName), team);
+  if (playerName) team.players.push(player);
+  return null;
+}
+
+/** Spreadsheets write whole numbers as "10.0" or "10,00", and blanks as a dash. NaN if invalid. */
+function parseShirtNumber(text: string = ""): number | null {
+  if (/^([-–—]?|n\/?a|s\/n)$/i.test(text)) return null;
+  return Number(/^#?(\d+)([.,]00?)?$/.exec(text)?.[1]);
+}

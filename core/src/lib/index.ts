@@ -1,0 +1,4 @@
+export * from "./collections";
+export * from "./random";
+export * from "./text";
+export * from "./time";

@@ -1,0 +1,3 @@
+export * from "./createNotification";
+export * from "./notificationView";
+export * from "./reminders";

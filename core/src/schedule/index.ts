@@ -1,0 +1,4 @@
+export * from "./clashes";
+export * from "./proposeSchedule";
+export * from "./rounds";
+export * from "./scheduleCommands";

@@ -1,0 +1,4 @@
+export * from "./adjustments";
+export * from "./computeStandings";
+export { rankAcrossGroups, createRankingContext } from "./ranking";
+export * from "./teamTotals";

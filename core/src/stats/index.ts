@@ -1,0 +1,3 @@
+export * from "./computeStats";
+export * from "./playerStats";
+export * from "./suspensions";
