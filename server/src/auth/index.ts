@@ -1,0 +1,2 @@
+export * from "./handlers";
+export { createAuthenticator } from "./sessions";

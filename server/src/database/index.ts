@@ -1,0 +1,5 @@
+export * from "./batchLookup";
+export * from "./bulkWrites";
+export * from "./connection";
+export * from "./migrate";
+export * from "./schema";

@@ -1,0 +1,4 @@
+export * from "./accounts";
+export * from "./championships";
+export * from "./competition";
+export * from "./social";

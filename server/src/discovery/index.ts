@@ -1,0 +1,2 @@
+export * from "./discoveryHandlers";
+export * from "./followHandlers";

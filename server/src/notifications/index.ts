@@ -1,0 +1,3 @@
+export * from "./handlers";
+export * from "./PushSender";
+export * from "./tasks";
