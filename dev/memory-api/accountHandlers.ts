@@ -13,7 +13,7 @@ import { DomainError } from "@copaviva/core/messages";
 import { incrementVersion } from "@copaviva/core/model";
 import { toInboxPage } from "@copaviva/core/notifications";
 import { createId } from "../createId";
-import { type MemoryStorage } from "./MemoryStorage";
+import type { MemoryStorage } from "./MemoryStorage";
 import type { MemoryHandlers, MemoryServices } from "./types";
 
 type Names =

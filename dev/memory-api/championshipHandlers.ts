@@ -12,7 +12,7 @@ import type { ChampionshipState, CommandContext } from "@copaviva/core/model";
 import { getScope } from "@copaviva/core/operations";
 import { previewWithdrawal } from "@copaviva/core/teams";
 import { createId } from "../createId";
-import { type MemoryRequest, type MemorySession, type MemoryStorage } from "./MemoryStorage";
+import type { MemoryRequest, MemorySession, MemoryStorage } from "./MemoryStorage";
 import type { MemoryHandlers } from "./types";
 
 type Names =

@@ -24,10 +24,10 @@ import {
   type HostRouteName,
   type RouteSession,
 } from "@copaviva/core/operations";
+import { createId } from "../createId";
 import { createAccountHandlers } from "./accountHandlers";
 import { createChampionshipHandlers } from "./championshipHandlers";
 import { createDiscoveryHandlers } from "./discoveryHandlers";
-import { createId } from "../createId";
 import { MemoryStorage, type MemoryRequest, type MemorySession } from "./MemoryStorage";
 import type { MemoryHandlers, MemoryServices } from "./types";
 

@@ -5,7 +5,7 @@ import { sql } from "drizzle-orm";
 import express, { type Express, type RequestHandler } from "express";
 import helmet from "helmet";
 import { createAccountHandlers } from "./accounts";
-import { createAuthHandlers, createAuthenticator } from "./auth";
+import { createAuthenticator, createAuthHandlers } from "./auth";
 import { createCalendarHandlers } from "./calendar";
 import {
   createChampionshipHandlers,

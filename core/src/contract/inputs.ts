@@ -13,7 +13,6 @@ import {
   SIDES,
   TIE_BREAKERS,
 } from "../model";
-
 import {
   dateField,
   idField,

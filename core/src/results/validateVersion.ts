@@ -10,6 +10,7 @@ import {
   SIDES,
   type MatchEvent,
   type Modality,
+  type Outcome,
   type ResultVersion,
   type Side,
   type Stage,
@@ -37,10 +38,14 @@ export function needsShootout(
   return isBracketStage(stage) && homeScore === awayScore;
 }
 
+export function hasWinner(outcome: Outcome): boolean {
+  return outcome === "home_absent" || outcome === "away_absent";
+}
+
 export function validateVersion(version: ResultVersion, context: VersionContext): void {
   if (version.outcome !== null) {
-    const hasWinner = version.outcome === "home_absent" || version.outcome === "away_absent";
-    if (isBracketStage(context.stage) && !hasWinner) throw new DomainError("knockout_needs_winner");
+    if (isBracketStage(context.stage) && !hasWinner(version.outcome))
+      throw new DomainError("knockout_needs_winner");
     return;
   }
   if (version.homeScore === null || version.awayScore === null)

@@ -1,4 +1,4 @@
 export * from "./adjustments";
 export * from "./computeStandings";
-export { rankAcrossGroups, createRankingContext } from "./ranking";
+export { createRankingContext, listCriteria, rankAcrossGroups } from "./ranking";
 export * from "./teamTotals";

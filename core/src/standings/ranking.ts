@@ -49,7 +49,7 @@ function sumCardPoints(state: ChampionshipState, matches: Match[]): Map<string |
 }
 
 /** Points rank first and the lot last, whatever the configured list says. */
-function listCriteria({ tieBreakers }: Championship): TieBreaker[] {
+export function listCriteria({ tieBreakers }: Pick<Championship, "tieBreakers">): TieBreaker[] {
   return [
     "points",
     ...tieBreakers.filter((criterion) => criterion !== "points" && criterion !== "draw_lot"),

@@ -1,4 +1,4 @@
-import type { RankedPlayer, StatsView } from "../contract";
+import type { MatchSummary, RankedPlayer, StatsView } from "../contract";
 import { partitionByRank, sortByName, sumBy } from "../lib";
 import {
   CARD_WEIGHTS,
@@ -13,6 +13,7 @@ import {
   type ChampionshipState,
   type Match,
 } from "../model";
+import { toMatchSummary } from "../results";
 import { computeTeamTotals, getOwnSide, groupMatchesByTeam } from "../standings";
 import { listPlayedMatches, type PlayedMatch } from "./playedMatches";
 import { countEventsByPlayer } from "./playerStats";
@@ -65,6 +66,14 @@ function measureUnbeatenRun(teamId: string, matches: Match[]): number {
 function findRecord<Item>(items: Item[], getKey: (item: Item) => number[]): Item | null {
   const best = partitionByRank(items, getKey)[0]?.[0];
   return best && getKey(best)[0] ? best : null;
+}
+
+function findRecordMatch(
+  matches: Match[],
+  getKey: (match: Match) => number[],
+): MatchSummary | null {
+  const match = findRecord(matches, getKey);
+  return match && toMatchSummary(match);
 }
 
 export function computeStats(state: ChampionshipState): StatsView {
@@ -141,12 +150,11 @@ export function computeStats(state: ChampionshipState): StatsView {
     ),
     teams: teams.map((team) => computeTeamTotals(team.teamId, team.matches)),
     highlights: {
-      biggestWinMatchId:
-        findRecord(matches, (match) => [
-          Math.abs(getSideScore(match, "home") - getSideScore(match, "away")),
-          countGoals(match),
-        ])?.id ?? null,
-      highestScoringMatchId: findRecord(matches, (match) => [countGoals(match)])?.id ?? null,
+      biggestWin: findRecordMatch(matches, (match) => [
+        Math.abs(getSideScore(match, "home") - getSideScore(match, "away")),
+        countGoals(match),
+      ]),
+      highestScoring: findRecordMatch(matches, (match) => [countGoals(match)]),
       longestUnbeatenRun: findRecord(
         activeTeams.map((team) => ({
           teamId: team.teamId,

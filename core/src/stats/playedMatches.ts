@@ -6,10 +6,8 @@ export type PlayedMatch = { match: Match; report: Report };
 /** Statistics come from the accepted version of contested matches alone. */
 export function listPlayedMatches(state: ChampionshipState): PlayedMatch[] {
   const reports = indexById(state.reports);
-  return state.matches
-    .filter(isPlayed)
-    .map((match) => ({
-      match,
-      report: requireDefined(reports.get(match.acceptedReportId ?? ""), "the accepted report"),
-    }));
+  return state.matches.filter(isPlayed).map((match) => ({
+    match,
+    report: requireDefined(reports.get(match.acceptedReportId ?? ""), "the accepted report"),
+  }));
 }

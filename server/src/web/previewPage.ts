@@ -61,12 +61,10 @@ export function renderPreviewPage(
     })),
     round: round && {
       heading: formatRound(round, language),
-      matches: round.matches
-        .slice(0, MAX_MATCHES)
-        .map((match) => ({
-          name: describeMatch(state, match),
-          schedule: formatMatchSchedule(match, timeZone, language),
-        })),
+      matches: round.matches.slice(0, MAX_MATCHES).map((match) => ({
+        name: describeMatch(state, match),
+        schedule: formatMatchSchedule(match, timeZone, language),
+      })),
     },
   };
   // Replacer functions keep "$&" in a team's name from being expanded.

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { MATCH_RESULTS, TIE_BREAKERS } from "../../model";
+import { matchSummary } from "./matchViews";
 
 const teamTotals = z.object({
   teamId: z.string(),
@@ -93,8 +94,8 @@ export const statsView = z.object({
   bestDefence: z.array(rankedTeam),
   teams: z.array(teamTotals),
   highlights: z.object({
-    biggestWinMatchId: z.string().nullable(),
-    highestScoringMatchId: z.string().nullable(),
+    biggestWin: matchSummary.nullable(),
+    highestScoring: matchSummary.nullable(),
     longestUnbeatenRun: z.object({ teamId: z.string(), length: z.int() }).nullable(),
   }),
 });

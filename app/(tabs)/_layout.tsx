@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { HomeTabs } from "@/shell";
+
+export default function HomeLayout(): ReactElement {
+  return <HomeTabs />;
+}

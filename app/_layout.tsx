@@ -1,0 +1,6 @@
+import type { ReactElement } from "react";
+import { RootNavigator } from "@/shell";
+
+export default function RootLayout(): ReactElement {
+  return <RootNavigator />;
+}

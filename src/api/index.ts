@@ -1,0 +1,11 @@
+export { monitorConnection, useConnectionStatus } from "./connection";
+export * from "./drafts";
+export * from "./errors";
+export * from "./httpApi";
+export { ACCOUNT_SCOPE, markScopeOpened } from "./offlineCache";
+export * from "./queries";
+export * from "./mutations";
+export { queryClient } from "./queryClient";
+export * from "./services";
+export * from "./session";
+export * from "./transport";

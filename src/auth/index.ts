@@ -1,0 +1,3 @@
+export * from "./components/ProfileForm";
+export * from "./components/SignInScreen";
+export * from "./hooks";

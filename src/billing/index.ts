@@ -1,0 +1,3 @@
+export * from "./components/PaywallScreen";
+export * from "./components/PlanNotice";
+export { useEntitlementSync } from "./hooks";

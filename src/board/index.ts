@@ -1,0 +1,2 @@
+export * from "./components/AnnouncementScreen";
+export * from "./components/BoardTab";

@@ -1,0 +1,3 @@
+export * from "./components/BracketTab";
+export * from "./components/BracketTree";
+export * from "./describeSlot";

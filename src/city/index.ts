@@ -1,0 +1,3 @@
+export * from "./components/CityPicker";
+export * from "./components/TimeZoneField";
+export type { City } from "./cities";

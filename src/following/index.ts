@@ -1,0 +1,3 @@
+export * from "./components/FollowButton";
+export * from "./components/FollowingScreen";
+export * from "./components/OrganizerScreen";

@@ -1,0 +1,2 @@
+export * from "./components/GalleryTab";
+export * from "./components/PhotoScreen";

@@ -1,0 +1,58 @@
+import { defineText } from "@copaviva/core/messages";
+
+export const match = {
+  arbitrate: defineText("Arbitrate", "Decidir"),
+  assistBy: defineText("Assist: {{name}}", "Assistência: {{name}}"),
+  automaticEntry: defineText("Walkover after a withdrawal", "W.O. por desistência"),
+  awaitingOpponent: defineText(
+    "Received. The other captain or the organizer has to confirm it.",
+    "Recebido. Falta o outro capitão ou o organizador confirmar.",
+  ),
+  awaitingRuling: defineText(
+    "Both versions were received. The organizer will decide.",
+    "As duas versões foram recebidas. O organizador vai decidir.",
+  ),
+  clearDate: defineText("Clear the date", "Limpar a data"),
+  confirm: defineText("Confirm {{score}}", "Confirmar {{score}}"),
+  confirmEntry: defineText("{{name}} confirmed", "{{name}} confirmou"),
+  confirmWithScorers: defineText("Confirm and add our scorers", "Confirmar e incluir quem marcou"),
+  correctResult: defineText("Correct the result", "Corrigir o resultado"),
+  differs: defineText("Differs from the other version", "Difere da outra versão"),
+  dispute: defineText("Dispute", "Contestar"),
+  disputeEntry: defineText("{{name}} disputed", "{{name}} contestou"),
+  editSchedule: defineText("Edit date and venue", "Editar data e local"),
+  editVersion: defineText("Edit my version", "Editar minha versão"),
+  enterResult: defineText("Enter the result as organizer", "Lançar resultado como organizador"),
+  history: defineText("History", "Histórico"),
+  needsDateAndTime: defineText("Give both a date and a time.", "Informe a data e o horário."),
+  noReports: defineText("Nobody has reported a result yet.", "Ninguém informou o resultado ainda."),
+  ownTeamRuling: defineText("Ruled on their own team's match", "Decidiu jogo do próprio time"),
+  own_goal: defineText("Own goal", "Gol contra"),
+  publishFirst: defineText(
+    "Results can be entered once the championship is published.",
+    "Os resultados podem ser lançados depois de publicar o campeonato.",
+  ),
+  red: defineText("Red card", "Cartão vermelho"),
+  reportEntry: defineText("{{name}} reported", "{{name}} informou"),
+  reportResult: defineText("Report result", "Informar resultado"),
+  rulingEntry: defineText("{{name}} ruled", "{{name}} decidiu"),
+  teamClash: defineText(
+    "One of these teams is playing at that time: {{match}}.",
+    "Um destes times já joga nesse horário: {{match}}.",
+  ),
+  timeZoneHint: defineText(
+    "In the championship's time zone, {{timeZone}}.",
+    "No fuso do campeonato, {{timeZone}}.",
+  ),
+  timeline: defineText("Timeline", "Lances"),
+  title: defineText("Match", "Jogo"),
+  unknownScorer: defineText("Unknown scorer", "Autor desconhecido"),
+  useVersion: defineText("Use this", "Usar esta"),
+  venueClash: defineText(
+    "This venue is in use at that time: {{match}}.",
+    "Este local já está ocupado nesse horário: {{match}}.",
+  ),
+  versions: defineText("What each side says", "O que cada lado diz"),
+  voided: defineText("Void: was {{match}}", "Anulado: era {{match}}"),
+  yellow: defineText("Yellow card", "Cartão amarelo"),
+};

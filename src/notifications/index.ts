@@ -1,0 +1,3 @@
+export * from "./components/InboxButton";
+export * from "./components/InboxScreen";
+export { usePushRegistration } from "./hooks";

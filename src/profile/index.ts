@@ -1,0 +1,2 @@
+export * from "./components/CreditsScreen";
+export * from "./components/ProfileScreen";

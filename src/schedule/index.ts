@@ -1,0 +1,2 @@
+export * from "./components/RoundPicker";
+export * from "./components/ScheduleTab";

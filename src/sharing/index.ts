@@ -1,0 +1,3 @@
+export * from "./components/CalendarRows";
+export * from "./components/ExportScreen";
+export * from "./components/MatchSheetRow";

@@ -1,0 +1,4 @@
+export * from "./App";
+export * from "./ErrorScreens";
+export * from "./HomeTabs";
+export * from "./RootNavigator";

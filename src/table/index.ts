@@ -1,0 +1,2 @@
+export * from "./components/TableRows";
+export * from "./components/TableTab";

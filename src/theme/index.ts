@@ -1,0 +1,3 @@
+export { colors } from "@copaviva/core/brand";
+export * from "./fonts";
+export * from "./Surface";

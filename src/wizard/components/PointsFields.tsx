@@ -1,0 +1,39 @@
+import { LIMITS, MODALITY_RULES } from "@copaviva/core/model";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Stepper, ToggleRow } from "@/components/ui";
+import { useI18n } from "@/i18n";
+import { useSetting } from "../settingsForm";
+import { TieBreakerList } from "./TieBreakerList";
+
+export function PointsFields(): ReactElement {
+  const { t } = useI18n();
+  const { hasCards } = MODALITY_RULES[useSetting("modality").value];
+  const suspensionsEnabled = useSetting("suspensionsEnabled");
+  const yellowCardLimit = useSetting("yellowCardLimit");
+  return (
+    <>
+      <View className="gap-2">
+        <Stepper label={t("wizard.pointsWin")} max={LIMITS.points} {...useSetting("pointsWin")} />
+        <Stepper label={t("wizard.pointsDraw")} max={LIMITS.points} {...useSetting("pointsDraw")} />
+        <Stepper label={t("wizard.pointsLoss")} max={LIMITS.points} {...useSetting("pointsLoss")} />
+      </View>
+      <TieBreakerList />
+      <Stepper
+        label={t("wizard.walkoverScore")}
+        max={LIMITS.score}
+        {...useSetting("walkoverScore")}
+      />
+      {hasCards && (
+        <ToggleRow
+          label={t("wizard.suspensions")}
+          hint={t("wizard.suspensionsHint")}
+          {...suspensionsEnabled}
+        />
+      )}
+      {hasCards && suspensionsEnabled.value && (
+        <Stepper label={t("wizard.yellowCardLimit")} min={2} max={10} {...yellowCardLimit} />
+      )}
+    </>
+  );
+}

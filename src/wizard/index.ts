@@ -1,0 +1,3 @@
+export * from "./components/SettingsScreen";
+export * from "./components/WizardScreen";
+export * from "./describeFormat";
