@@ -1,4 +1,10 @@
-import { parseSettings, startServer, type MailMessage, type PushMessage } from "@copaviva/server";
+import {
+  parseSettings,
+  startServer,
+  type MailMessage,
+  type PushMessage,
+  type ServerServices,
+} from "@copaviva/server";
 import { createHttpRequests } from "@/api/httpRequests";
 import type { Backend } from "../scenarios/accounts";
 import { localPurchaseVerifier } from "../stand-ins/purchases";
@@ -21,6 +27,7 @@ export type LocalServer = Backend & {
 /** The real server in this process, on a temporary database, with stand-ins that record what they get. */
 export async function startLocalServer(
   overrides: Record<string, string> = {},
+  services: Partial<ServerServices> = {},
 ): Promise<LocalServer> {
   const { variables, dispose } = await createTemporaryEnvironment();
   const port = await findFreePort();
@@ -33,6 +40,7 @@ export async function startLocalServer(
       mailer: { send: async (message) => void mails.push(message) },
       pushSender: { send: async (messages) => void pushes.push(...messages) },
       purchaseVerifier: localPurchaseVerifier,
+      ...services,
     },
   );
   return {

@@ -83,7 +83,7 @@ async function seedLeague(owner: Account, captains: Account[]): Promise<void> {
     const result = createRandomResult(match, players);
     const reported = await submitResult(reporter, match, { ...result, kind: "report" });
     if (match.round === 5 && opponent === captains[0]) continue;
-    const isDisputed = match.round === 5 && opponent === captains[1];
+    const isDisputed = match.round === 5 && opponent === captains[2];
     const dispute = {
       kind: "dispute" as const,
       homeScore: (result.homeScore ?? 0) + 1,
@@ -179,11 +179,15 @@ async function seedOpenRegistration(owner: Account): Promise<void> {
   });
 }
 
-export async function seedDemoData(backend: Backend): Promise<void> {
-  const organizer = await signIn(backend, TEST_LOGINS.organizer, "Marina Duarte");
+/** Returns the organizer's account. */
+export async function seedDemoData(
+  backend: Backend,
+  emails: typeof TEST_LOGINS = TEST_LOGINS,
+): Promise<Account> {
+  const organizer = await signIn(backend, emails.organizer, "Marina Duarte");
   const captains = [
-    await signIn(backend, TEST_LOGINS.firstCaptain, "Carlos Menezes"),
-    await signIn(backend, TEST_LOGINS.secondCaptain, "Bia Tavares"),
+    await signIn(backend, emails.firstCaptain, "Carlos Menezes"),
+    await signIn(backend, emails.secondCaptain, "Bia Tavares"),
   ];
   for (const name of [
     "Renato Prado",
@@ -198,4 +202,5 @@ export async function seedDemoData(backend: Backend): Promise<void> {
   await seedVolleyballKnockout(organizer);
   await seedCup(organizer, captains.slice(0, 2));
   await seedLeague(organizer, captains);
+  return organizer;
 }

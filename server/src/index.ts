@@ -3,4 +3,4 @@ export { createOpenApiDocument } from "./http";
 export type { PushMessage, PushSender } from "./notifications";
 export { runOperatorCommand } from "./operator";
 export { parseSettings } from "./settings";
-export { startServer, stopOnSignals } from "./startServer";
+export { startServer, stopOnSignals, type ServerServices } from "./startServer";

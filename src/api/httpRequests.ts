@@ -23,6 +23,7 @@ function toFormData(fields: Record<string, unknown>): FormData {
 
 /** An answer without the API's error body came from a proxy or a captive portal, not from the server. */
 function toRequestError(error: unknown): unknown {
+  if (error instanceof SyntaxError) return new ConnectionError("unreachable");
   if (
     !isAxiosError<{ error?: ErrorBody } | undefined>(error) ||
     error.code === AxiosError.ERR_CANCELED
@@ -58,7 +59,9 @@ export function createHttpRequests(baseUrl: string): Omit<Api, "subscribe"> {
             ...(token && { Authorization: `Bearer ${token}` }),
             ...(upload && { "Content-Type": "multipart/form-data" }),
           },
-          responseType: contentType ? "text" : "json",
+          // A route that serves a file still answers errors in JSON.
+          transformResponse: (text: string, _headers, status) =>
+            status === 204 || (contentType && status === 200) ? text : JSON.parse(text),
           timeout: upload ? UPLOAD_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
           onUploadProgress: onUploadProgress && (({ progress = 0 }) => onUploadProgress(progress)),
         });

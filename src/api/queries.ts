@@ -75,12 +75,10 @@ function subscribeToQueries(listener: () => void): () => void {
 /** When the oldest data in `scope` that is on screen was fetched, or null if there is none. */
 export function useOldestDataTime(scope: string): number | null {
   return useSyncExternalStore(subscribeToQueries, () => {
-    const queries = queryClient
-      .getQueryCache()
-      .findAll({
-        type: "active",
-        predicate: ({ queryKey, state }) => queryKey[1] === scope && state.dataUpdatedAt > 0,
-      });
+    const queries = queryClient.getQueryCache().findAll({
+      type: "active",
+      predicate: ({ queryKey, state }) => queryKey[1] === scope && state.dataUpdatedAt > 0,
+    });
     return queries.length > 0
       ? Math.min(...queries.map((query) => query.state.dataUpdatedAt))
       : null;

@@ -6,7 +6,7 @@ import { useHasSessionExpired } from "@/api";
 import { useAccountSync, useIsSignedIn } from "@/auth";
 import { useEntitlementSync } from "@/billing";
 import { ConfirmationHost, ToastHost } from "@/components/ui";
-import { usePreferences } from "@/lib/preferences";
+import { updatePreferences, usePreferences } from "@/lib/preferences";
 import { usePushRegistration } from "@/notifications";
 import { colors } from "@/theme";
 import { LaunchScreenRemover } from "./LaunchScreenRemover";
@@ -17,6 +17,8 @@ const NAVIGATION_THEME = {
 };
 
 function SignedInEffects(): null {
+  // Someone who signed in from a link has no need of the intro after signing out.
+  useEffect(() => updatePreferences({ hasSeenIntro: true }), []);
   useAccountSync();
   useEntitlementSync();
   usePushRegistration();

@@ -12,17 +12,13 @@ import {
 } from "../model";
 import { createNotification, describeMatch, findCaptainId } from "../notifications";
 import { appendOutcomeRuling, resetMatch } from "../results";
-import { traverseBracket } from "./traverseBracket";
+import { getSlotTeamId, traverseBracket } from "./traverseBracket";
 
 type Progression = {
   state: ChampionshipState;
   notifications: OutgoingNotification[];
   championTeamId: string | null;
 };
-
-function getSlotTeamId(slot: BracketSlot): string | null {
-  return slot.type === "team" ? slot.teamId : null;
-}
 
 /** The walkover owed once both slots are decided and at least one is withdrawn or vacant. */
 function findForcedOutcome(

@@ -16,6 +16,10 @@ import { getBracketStage } from "./layout";
 /** Receives a match with the slots that earlier results give it, and returns the match to use. */
 type MatchVisitor = (match: Match, slots: Record<Side, BracketSlot>) => Match;
 
+export function getSlotTeamId(slot: BracketSlot): string | null {
+  return slot.type === "team" ? slot.teamId : null;
+}
+
 function getExitSlot(node: BracketNode, exit: "winner" | "loser"): BracketSlot {
   if (!node.match) return node.home.type === "bye" ? node.away : node.home;
   if (node.match.status !== "validated") return { type: "undecided" };
@@ -33,11 +37,18 @@ export function traverseBracket(state: ChampionshipState, visitMatch: MatchVisit
   );
 
   function createNode(stage: Stage, index: number, roundSlots: BracketSlot[]): BracketNode {
-    const nodeSlots = {
-      home: requireDefined(roundSlots[2 * index], "the home slot"),
-      away: requireDefined(roundSlots[2 * index + 1], "the away slot"),
-    };
+    const upperSlot = requireDefined(roundSlots[2 * index], "the upper slot");
+    const lowerSlot = requireDefined(roundSlots[2 * index + 1], "the lower slot");
     const match = matchesByKey.get(`${stage} ${index}`);
+    // A correction that only swaps the seeds of two opponents must not undo their match.
+    const keepsReversedSides =
+      match &&
+      match.status !== "scheduled" &&
+      match.homeTeamId === getSlotTeamId(lowerSlot) &&
+      match.awayTeamId === getSlotTeamId(upperSlot);
+    const nodeSlots = keepsReversedSides
+      ? { home: lowerSlot, away: upperSlot }
+      : { home: upperSlot, away: lowerSlot };
     return { ...nodeSlots, match: match ? toMatchSummary(visitMatch(match, nodeSlots)) : null };
   }
 

@@ -7,7 +7,12 @@ import { useRef, useState, type ReactElement } from "react";
 import { Platform, View } from "react-native";
 import { reportError } from "@/api";
 import { PlanNotice } from "@/billing";
-import { ARTWORK_TEMPLATES, useChampionship, type ArtworkParams, type ArtworkTemplate } from "@/championship";
+import {
+  ARTWORK_TEMPLATES,
+  useChampionship,
+  type ArtworkParams,
+  type ArtworkTemplate,
+} from "@/championship";
 import { Button, ChipGroup, EmptyMessage, Screen, ScrollBody, TabStrip } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { shareFile, toFileName } from "@/lib/files";

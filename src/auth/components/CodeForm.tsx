@@ -6,7 +6,6 @@ import { TextInput, View } from "react-native";
 import { startSession, useApiMutation } from "@/api";
 import { AppText, Button, MutationError, SubmitButton } from "@/components/ui";
 import { useI18n } from "@/i18n";
-import { updatePreferences } from "@/lib/preferences";
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -62,10 +61,7 @@ export function CodeForm({
     onSuccess: () => setRemainingSeconds(RESEND_DELAY_SECONDS),
   });
   const verifyCode = useApiMutation("verifyCode", {
-    onSuccess(session) {
-      updatePreferences({ hasSeenIntro: true });
-      return startSession(session);
-    },
+    onSuccess: startSession,
     onError: () => setCode(""),
   });
 

@@ -1,10 +1,29 @@
 import type { PlayerInput } from "@copaviva/core/contract";
-import { parseImport, type ImportedTeam, type ImportMode, type ImportProblem } from "@copaviva/core/importing";
+import {
+  parseImport,
+  type ImportedTeam,
+  type ImportMode,
+  type ImportProblem,
+} from "@copaviva/core/importing";
 import { sumBy } from "@copaviva/core/lib";
 import { TERMS } from "@copaviva/core/messages";
 import { useDeferredValue, type ReactElement } from "react";
 import { reportError, type MutationState } from "@/api";
-import { AppText, Badge, Button, Card, Crest, FormBody, FormCard, ListRow, RowGroup, Screen, Section, SubmitButton, TextField } from "@/components/ui";
+import {
+  AppText,
+  Badge,
+  Button,
+  Card,
+  Crest,
+  FormBody,
+  FormCard,
+  ListRow,
+  RowGroup,
+  Screen,
+  Section,
+  SubmitButton,
+  TextField,
+} from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { pickTextFile } from "@/lib/files";
 

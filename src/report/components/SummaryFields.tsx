@@ -1,6 +1,11 @@
 import { MODALITY_RULES, SIDES, type EventType, type Side } from "@copaviva/core/model";
 import { useState, type ReactElement } from "react";
-import { listRosterInOrder, useChampionship, useChampionshipQuery, usePlayers } from "@/championship";
+import {
+  listRosterInOrder,
+  useChampionship,
+  useChampionshipQuery,
+  usePlayers,
+} from "@/championship";
 import { AppText, ChipGroup, Field, FormCard, ListRow, Sheet } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { triggerHaptic } from "@/lib/haptics";

@@ -3,8 +3,23 @@ import { MODALITY_RULES } from "@copaviva/core/model";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
-import { findTeam, ShareButtons, useChampionship, useChampionshipNavigation, useChampionshipQuery } from "@/championship";
-import { AppText, ChipGroup, Crest, EmptyMessage, GroupedRow, ListBody, ListRow, QueryView } from "@/components/ui";
+import {
+  findTeam,
+  ShareButtons,
+  useChampionship,
+  useChampionshipNavigation,
+  useChampionshipQuery,
+} from "@/championship";
+import {
+  AppText,
+  ChipGroup,
+  Crest,
+  EmptyMessage,
+  GroupedRow,
+  ListBody,
+  ListRow,
+  QueryView,
+} from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { listRankings, type RankingEntry } from "../rankings";
 import { Highlights } from "./Highlights";

@@ -1,9 +1,33 @@
 import type { MatchSummary, TeamSummary, TeamTotals } from "@copaviva/core/contract";
-import { formatGroup, formatRound, formatSigned, getScoreTerm, TERMS } from "@copaviva/core/messages";
+import {
+  formatGroup,
+  formatRound,
+  formatSigned,
+  getScoreTerm,
+  TERMS,
+} from "@copaviva/core/messages";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { FormDots, MatchCard, useChampionship, useChampionshipNavigation, useChampionshipQuery, usePlayers } from "@/championship";
-import { AppText, Badge, Card, Crest, FigureRow, ListRow, QueryView, RowGroup, ScrollBody, Section } from "@/components/ui";
+import {
+  FormDots,
+  MatchCard,
+  useChampionship,
+  useChampionshipNavigation,
+  useChampionshipQuery,
+  usePlayers,
+} from "@/championship";
+import {
+  AppText,
+  Badge,
+  Card,
+  Crest,
+  FigureRow,
+  ListRow,
+  QueryView,
+  RowGroup,
+  ScrollBody,
+  Section,
+} from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { CalendarRows } from "@/sharing";
 import { SuspensionSection } from "./SuspensionSection";
