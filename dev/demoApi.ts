@@ -1,29 +1,28 @@
 import type { Api } from "@copaviva/core/contract";
 import { copyText } from "@/lib/shareText";
 import { showToast } from "@/lib/toast";
-import { createMemoryApi } from "./memory-api";
+import { createMemoryBackend } from "./memory-api";
 import { applyNetworkConditions } from "./memory-api/networkConditions";
 import { seedDemoData } from "./scenarios/demoData";
-import { localPurchaseVerifier } from "./stand-ins/purchases";
+
+function showCode(code: string): void {
+  showToast(`Demo code: ${code}`, {
+    action: { label: "Copy", onPress: () => void copyText(code) },
+  });
+}
 
 /** The in-memory API with the demo data. There is no mail, so sign-in codes appear in a toast. */
 export function createDemoApi(): Api {
-  let latestCode = "";
-  const api = createMemoryApi({
-    purchaseVerifier: localPurchaseVerifier,
-    sendCode: (_email, code) => (latestCode = code),
-  });
-  const seeding = seedDemoData({ api, readCode: () => latestCode });
+  const backend = createMemoryBackend();
+  const seeding = seedDemoData(backend);
 
   const seededApi: Api = {
-    ...api,
+    ...backend.api,
     async request(name, input, options) {
       await seeding;
-      const output = await api.request(name, input, options);
-      if (name === "requestCode")
-        showToast(`Demo code: ${latestCode}`, {
-          action: { label: "Copy", onPress: () => void copyText(latestCode) },
-        });
+      const output = await backend.api.request(name, input, options);
+      if (name === "requestCode" && "email" in input)
+        showCode(backend.readCode(String(input.email)));
       return output;
     },
   };

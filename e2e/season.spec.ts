@@ -169,6 +169,22 @@ test("a postponed round keeps its kick-off time", async ({ openApp, server, owne
   await expectText(page, "Sat, Mar 20 · 10:00");
 });
 
+test("postponing one round onto the next warns of the clash", async ({
+  openApp,
+  server,
+  owner,
+}) => {
+  const { matches, path } = await createDerby(server, owner);
+  await owner.updateMatch({ matchId: matches[0].id, scheduledAt: "2027-03-13T10:00:00-03:00" });
+  await owner.updateMatch({ matchId: matches[1].id, scheduledAt: "2027-03-20T10:00:00-03:00" });
+  const page = await openApp(`${path}?tab=schedule`, owner);
+
+  await pressButton(page, "Postpone this round");
+  await page.getByRole("switch", { name: "Move later rounds too" }).click();
+
+  await expectText(page, "two matches at once");
+});
+
 test("a roster comes from a spreadsheet's CSV, and an unusable line is named", async ({
   openApp,
   server,

@@ -12,6 +12,7 @@ export type Deployment = {
   variables: ServerVariables;
   mailServer: MailServer;
   startInstance: (overrides?: Record<string, string>) => Promise<Instance>;
+  listProcessIds: () => number[];
   stop: () => Promise<void>;
 };
 
@@ -32,6 +33,7 @@ export async function createDeployment(nodeArguments: string[]): Promise<Deploym
       processes.push(serverProcess);
       return { ...serverProcess, readCode: (email) => findLatestCode(mailServer.messages, email) };
     },
+    listProcessIds: () => processes.flatMap(({ child }) => child.pid ?? []),
     async stop() {
       await Promise.all(processes.map((serverProcess) => serverProcess.stop("SIGKILL")));
       await mailServer.stop();

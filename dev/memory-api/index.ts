@@ -24,7 +24,9 @@ import {
   type HostRouteName,
   type RouteSession,
 } from "@copaviva/core/operations";
+import { requireDefined } from "@copaviva/core/lib";
 import { createId } from "../createId";
+import { localPurchaseVerifier } from "../stand-ins/purchases";
 import { createAccountHandlers } from "./accountHandlers";
 import { createChampionshipHandlers } from "./championshipHandlers";
 import { createDiscoveryHandlers } from "./discoveryHandlers";
@@ -44,8 +46,20 @@ function toStoredImage(file: UploadFile, uploadedBy: string): StoredImage {
   };
 }
 
+/** The in-memory API with the local purchase verifier, keeping sign-in codes instead of mailing them. */
+export function createMemoryBackend(): { api: Api; readCode: (email: string) => string } {
+  const codes = new Map<string, string>();
+  return {
+    api: createMemoryApi({
+      purchaseVerifier: localPurchaseVerifier,
+      sendCode: (email, code) => codes.set(email, code),
+    }),
+    readCode: (email) => requireDefined(codes.get(email), `a sign-in code for ${email}`),
+  };
+}
+
 /** The whole API on maps. Every rule comes from core; this holds storage only. */
-export function createMemoryApi(services: MemoryServices): Api {
+function createMemoryApi(services: MemoryServices): Api {
   const storage = new MemoryStorage();
   const handlers: MemoryHandlers = {
     ...createAccountHandlers(storage, services),

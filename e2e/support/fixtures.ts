@@ -5,6 +5,7 @@ import {
   type BrowserContextOptions,
   type Page,
 } from "@playwright/test";
+import { createStorageState } from "../../dev/harness/chromium";
 import { BUILT_SERVER_ARGUMENTS, createDeployment } from "../../dev/harness/deployment";
 import type { ServerVariables } from "../../dev/harness/environment";
 import { createAccount, type Account, type Backend } from "../../dev/scenarios/accounts";
@@ -35,12 +36,9 @@ export const test = base.extend<Fixtures, { server: Server }>({
   openApp: async ({ browser, server }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (path, account, options) => {
-      const localStorage = account
-        ? [{ name: "session", value: JSON.stringify({ token: account.token, user: account.user }) }]
-        : [];
       const context = await browser.newContext({
         baseURL: server.baseUrl,
-        storageState: { cookies: [], origins: [{ origin: server.baseUrl, localStorage }] },
+        storageState: createStorageState(server.baseUrl, account),
         ...options,
       });
       contexts.push(context);

@@ -4,7 +4,7 @@ import { pino, type Logger } from "pino";
 export type { Logger };
 
 /** Drizzle's wrapper repeats the query's parameters, which hold users' data. */
-export function unwrapError(error: unknown): Error & { code?: unknown } {
+export function unwrapError(error: unknown): Error & { code?: unknown; status?: number } {
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
   return typeof cause === "object" && cause !== null ? (cause as Error) : new Error(String(cause));
 }

@@ -1,5 +1,5 @@
 import { PixelRatio, Platform, type View } from "react-native";
-import { captureRef } from "react-native-view-shot";
+
 import { EXPORT_SCALE, type ArtworkSize } from "./layout";
 
 /** Returns the URI of a PNG of exactly `size` times EXPORT_SCALE pixels, whatever the screen's density. */
@@ -9,6 +9,7 @@ export async function captureArtwork(view: View, { width, height }: ArtworkSize)
     // In a browser a View's ref is its DOM element.
     return toPng(view as unknown as HTMLElement, { width, height, pixelRatio: EXPORT_SCALE });
   }
+  const { captureRef } = await import("react-native-view-shot");
   // view-shot takes the size in points on iOS and in pixels on Android.
   const scale = Platform.OS === "ios" ? EXPORT_SCALE / PixelRatio.get() : EXPORT_SCALE;
   const path = await captureRef(view, {

@@ -11,7 +11,10 @@ export function toFileName(title: string, extension: string): string {
     .replace(/^-|-$/g, "")}.${extension}`;
 }
 
-/** Opens the share sheet on a phone, and downloads in a browser. */
+/**
+ * Opens the share sheet on a phone, and downloads in a browser. On iOS the promise never settles
+ * if the user backs out of the chosen app, so no busy state may wait for it.
+ */
 export async function shareFile(uri: string, fileName: string, mimeType: string): Promise<void> {
   if (Platform.OS === "web")
     Object.assign(document.createElement("a"), { href: uri, download: fileName }).click();
@@ -37,15 +40,21 @@ export async function pickTextFile(): Promise<string | null> {
     type: ["text/*", "text/csv", "application/csv", "application/vnd.ms-excel"],
   });
   const asset = assets?.[0];
-  return asset ? (asset.file ?? new File(asset.uri)).text() : null;
+  // Not File.text(), which throws on iOS if the file is not UTF-8. The import names unreadable lines.
+  return asset
+    ? new TextDecoder().decode(await (asset.file ?? new File(asset.uri)).arrayBuffer())
+    : null;
 }
 
 export async function printHtml(html: string): Promise<void> {
   if (Platform.OS !== "web") {
-    await printAsync({ html }).catch((error: { code?: string }) => {
-      // iOS rejects when the user closes the print dialog.
-      if (error.code !== "ERR_PRINT_INCOMPLETE") throw error;
-    });
+    // iOS ignores the page's own margins.
+    await printAsync({ html, margins: { top: 40, right: 40, bottom: 40, left: 40 } }).catch(
+      (error: { code?: string }) => {
+        // iOS rejects when the user closes the print dialog.
+        if (error.code !== "ERR_PRINT_INCOMPLETE") throw error;
+      },
+    );
     return;
   }
   // In a browser expo-print ignores `html` and prints the current page.

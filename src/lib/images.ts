@@ -10,12 +10,15 @@ const ENCODINGS = {
   logo: { format: SaveFormat.PNG, edgePixels: LIMITS.logoEdgePixels },
 };
 
+/** Android's photo picker throws above this. */
+const MAX_SELECTION_COUNT = 100;
+
 /** Returns local URIs, and none if the user cancels. */
 export async function pickImages(limit: number): Promise<string[]> {
   const { assets } = await launchImageLibraryAsync({
     mediaTypes: "images",
     allowsMultipleSelection: limit > 1,
-    selectionLimit: limit,
+    selectionLimit: Math.min(limit, MAX_SELECTION_COUNT),
   });
   return (assets ?? []).map((asset) => asset.uri);
 }

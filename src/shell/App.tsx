@@ -7,8 +7,7 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState, type ComponentProps, type ReactElement } from "react";
 import { Platform } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
+import { KeyboardProvider } from "@/lib/keyboard";
 import {
   monitorConnection,
   queryClient,
@@ -53,13 +52,11 @@ export function App({ services, routes }: Props): ReactElement | null {
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <GestureHandlerRootView>
-          <KeyboardProvider>
-            <Surface tone="dark" className="flex-1 bg-canvas">
-              <ExpoRoot context={routes} />
-            </Surface>
-          </KeyboardProvider>
-        </GestureHandlerRootView>
+        <KeyboardProvider>
+          <Surface tone="dark" className="flex-1 bg-canvas">
+            <ExpoRoot context={routes} />
+          </Surface>
+        </KeyboardProvider>
       </QueryClientProvider>
     </ServicesContext>
   );

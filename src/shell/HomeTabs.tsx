@@ -33,6 +33,7 @@ export function HomeTabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: "below-icon",
         tabBarActiveTintColor: palette.action,
         tabBarInactiveTintColor: palette.muted,

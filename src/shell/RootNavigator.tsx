@@ -37,7 +37,13 @@ export function RootNavigator(): ReactElement {
   return (
     <ThemeProvider value={NAVIGATION_THEME}>
       <StatusBar style="light" />
-      <Stack screenOptions={{ headerShown: false, animation: "slide_from_right" }}>
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: "slide_from_right",
+          fullScreenGestureEnabled: false,
+        }}
+      >
         <Stack.Protected guard={isSignedIn}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>

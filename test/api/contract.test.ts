@@ -1,6 +1,6 @@
 import { getRoute, type Api } from "@copaviva/core/contract";
 import { createJpeg, toUpload } from "../../dev/harness/images";
-import { createMemoryApi } from "../../dev/memory-api";
+import { createMemoryBackend } from "../../dev/memory-api";
 import { createAccount, createClient, signIn, type Backend } from "../../dev/scenarios/accounts";
 import {
   BASE_SETTINGS,
@@ -8,7 +8,6 @@ import {
   submitResult,
 } from "../../dev/scenarios/championships";
 import { seedDemoData } from "../../dev/scenarios/demoData";
-import { localPurchaseVerifier } from "../../dev/stand-ins/purchases";
 import {
   CONFIRMATION,
   createCaptainedChampionship,
@@ -21,17 +20,6 @@ import {
   setUpLocalServer,
   waitUntil,
 } from "../support/api";
-
-function createMemoryBackend(): Backend {
-  const codes = new Map<string, string>();
-  return {
-    api: createMemoryApi({
-      purchaseVerifier: localPurchaseVerifier,
-      sendCode: (email, code) => codes.set(email, code),
-    }),
-    readCode: (email) => codes.get(email)!,
-  };
-}
 
 /** Fails any answer that lacks a field of its schema or carries one more. */
 function checkAnswers(source: Backend): Backend {

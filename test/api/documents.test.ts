@@ -13,6 +13,20 @@ test("a table's ETag holds until a result changes it", async () => {
   expect((await fetchApi(server, path, { headers })).status).toBe(200);
 });
 
+test.each([
+  [false, "private, no-cache"],
+  [true, "no-store"],
+])(
+  "with membersOnly %s, a signed-in read of the table is %s",
+  async (membersOnly, expectedHeader) => {
+    const { championshipId, owner } = await createCaptainedChampionship(server, { membersOnly });
+    const response = await fetchApi(server, `/championships/${championshipId}/standings`, {
+      token: owner.token,
+    });
+    expect(response.headers.get("Cache-Control")).toBe(expectedHeader);
+  },
+);
+
 test("a moved match keeps its calendar UID and gets a higher sequence", async () => {
   const { championshipId, owner, match } = await createCaptainedChampionship(server);
   await owner.updateMatch({ matchId: match.id, scheduledAt: "2027-03-13T22:00:00-03:00" });

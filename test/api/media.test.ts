@@ -42,6 +42,11 @@ test.each([
   expect(await getStatus(uploadPhoto(Buffer.from(content)))).toBe(422);
 });
 
+test("an impossible byte range is a client error", async () => {
+  const { photo } = await uploadPhoto();
+  expect((await fetch(photo.url, { headers: { Range: "bytes=999999-" } })).status).toBe(422);
+});
+
 test("a repeated upload leaves no extra files", async () => {
   const { owner, championshipId, photo } = await uploadPhoto();
   await owner.uploadPhoto({ championshipId, id: photo.id, file: toUpload(await createJpeg()) });

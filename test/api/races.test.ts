@@ -121,6 +121,23 @@ describe.each([1, 2, 3, 4, 5])("attempt %i", () => {
     expect(statuses.sort()).toEqual([200, 409]);
   });
 
+  test("an account can be deleted while a result notifies it", async () => {
+    const { match, owner, firstCaptain } = await createCaptainedChampionship(cluster.first);
+    expect(
+      await raceRequests(submitResult(owner, match, RULING), viaSecond(firstCaptain).deleteMe({})),
+    ).toEqual([200, 200]);
+  });
+
+  test("a rename during a user's first registration leaves no stale name", async () => {
+    const { championshipId, inviteCode } = await createCaptainedChampionship(cluster.first);
+    const captain = await createAccount(cluster.first, "Old");
+    const [team] = await Promise.all([
+      captain.registerTeam({ championshipId, inviteCode, name: "Bears" }),
+      viaSecond(captain).updateMe({ displayName: "New" }),
+    ]);
+    expect((await captain.getTeam({ teamId: team.id })).captainName).toBe("New");
+  });
+
   test("one code verified twice gives one session", async () => {
     const email = `${crypto.randomUUID()}@copaviva.test`;
     const clients = [cluster.first, cluster.second].map(({ api }) => createClient(api));

@@ -53,7 +53,7 @@ export function synchronizeBracket(
       teams.homeTeamId !== match.homeTeamId || teams.awayTeamId !== match.awayTeamId;
     let currentMatch = match;
 
-    if (hasOtherTeams || (isAutomatic && match.outcome !== outcome)) {
+    if (hasOtherTeams || (isAutomatic && outcome === null)) {
       if (match.status !== "scheduled" && !isAutomatic) discardedMatches.push(match);
       state = resetMatch(state, match, teams);
       currentMatch = requireRow(state, "matches", match.id);

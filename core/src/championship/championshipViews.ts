@@ -11,7 +11,7 @@ import { sortByName } from "../lib";
 import { DomainError } from "../messages";
 import {
   getLogoUrl,
-  hasValidatedMatch,
+  hasStarted,
   listApprovedTeams,
   type AccessContext,
   type Championship,
@@ -94,7 +94,7 @@ export function getChampionship(state: ChampionshipState, context: ViewContext):
     viewer,
     isPro,
     hasFixtures: state.matches.length > 0,
-    hasStarted: hasValidatedMatch(state),
+    hasStarted: hasStarted(state),
     teams: sortByName(listApprovedTeams(state)).map((team) => toTeamSummary(state, context, team)),
     sponsors: isPro ? state.sponsors.map((sponsor) => toSponsorView(sponsor, context)) : [],
   };

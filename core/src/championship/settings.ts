@@ -8,6 +8,7 @@ import {
 } from "../fixtures";
 import { DomainError } from "../messages";
 import {
+  MODALITY_RULES,
   patchChampionship,
   pickScore,
   updateRows,
@@ -82,9 +83,22 @@ export function updateChampionship(
   input: CommandInput<"updateChampionship">,
 ): CommandResult {
   const current = state.championship;
-  const settings = normalizeSettings({ ...current, ...input }, context.createId);
+  // Answers refer to fields by id, so a field sent without one takes that of its unchanged twin.
+  const formFields = (input.formFields ?? current.formFields).map((field) => ({
+    ...field,
+    id:
+      field.id ??
+      current.formFields.find(({ label, type }) => label === field.label && type === field.type)
+        ?.id,
+  }));
+  const settings = normalizeSettings({ ...current, ...input, formFields }, context.createId);
   const hasNewFormat = !isSameFormat(current, settings);
   if (hasNewFormat || settings.modality !== current.modality) requireNotStarted(state);
+  if (
+    MODALITY_RULES[settings.modality] !== MODALITY_RULES[current.modality] &&
+    state.reports.length > 0
+  )
+    throw new DomainError("modality_has_reports");
 
   let nextState = patchChampionship(state, settings);
   if (settings.walkoverScore !== current.walkoverScore) {

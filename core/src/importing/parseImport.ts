@@ -1,5 +1,5 @@
 import { nameField, playerInput, type PlayerInput } from "../contract";
-import { toNameKey } from "../lib";
+import { removeInvisibleCharacters, toNameKey } from "../lib";
 import { isSamePlayer } from "../teams";
 import { parseList } from "./parseList";
 import { parseTable } from "./parseTable";
@@ -10,11 +10,10 @@ export type ImportedTeam = { name: string; players: PlayerInput[] };
 /** In "roster" mode there is at most one team, and its name is empty. */
 export type ImportResult = { teams: ImportedTeam[]; problems: ImportProblem[] };
 
-const INVISIBLE_CHARACTERS = /[\u200b\u200e\u200f\u2060\ufeff]/g;
 const UNDECODABLE_CHARACTERS = /[\ufffd\0]/;
 
 export function parseImport(rawText: string, mode: ImportMode): ImportResult {
-  const text = rawText.replace(INVISIBLE_CHARACTERS, "").replace(/\r\n?/g, "\n").normalize();
+  const text = removeInvisibleCharacters(rawText).replace(/\r\n?/g, "\n").normalize();
   const teams = new Map<string, ImportedTeam>();
   const problems: ImportProblem[] = [];
   for (const line of parseTable(text, mode) ?? parseList(text, mode)) {

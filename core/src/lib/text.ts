@@ -1,5 +1,10 @@
+/** Zero-width and direction marks, which come along when text is copied from a chat. */
+export function removeInvisibleCharacters(text: string): string {
+  return text.replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g, "");
+}
+
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
+  return removeInvisibleCharacters(text).replace(/\s+/g, " ").trim();
 }
 
 /** Lower case without diacritics, for searching. */

@@ -60,16 +60,26 @@ function parseAsUtc({ date, time }: LocalDateTime): number {
   return Date.parse(`${date}T${time}:00Z`);
 }
 
-/** A repeated time resolves to its first occurrence; a skipped one moves forward by the gap. */
-export function toInstant(local: LocalDateTime, timeZone: string): string {
-  const wallClockMs = parseAsUtc(local);
+/**
+ * Returns a function from a time on `date` to epoch milliseconds. A repeated time resolves to its
+ * first occurrence, and a skipped one moves forward by the gap.
+ */
+export function createDayConverter(date: string, timeZone: string): (time: string) => number {
   const getOffsetMs = (epochMs: number): number =>
     parseAsUtc(toLocalDateTime(epochMs, timeZone)) - epochMs;
-  const earlierOffsetMs = getOffsetMs(wallClockMs - DAY_MS);
-  const offsetMs = [earlierOffsetMs, getOffsetMs(wallClockMs + DAY_MS)].find(
-    (candidate) => getOffsetMs(wallClockMs - candidate) === candidate,
-  );
-  return new Date(wallClockMs - (offsetMs ?? earlierOffsetMs)).toISOString();
+  const midnightMs = parseAsUtc({ date, time: "00:00" });
+  const earlierOffsetMs = getOffsetMs(midnightMs - DAY_MS);
+  const laterOffsetMs = getOffsetMs(midnightMs + 2 * DAY_MS);
+  return (time) => {
+    const wallClockMs = parseAsUtc({ date, time });
+    const isInEffect = (offsetMs: number): boolean =>
+      earlierOffsetMs === laterOffsetMs || getOffsetMs(wallClockMs - offsetMs) === offsetMs;
+    return wallClockMs - ([earlierOffsetMs, laterOffsetMs].find(isInEffect) ?? earlierOffsetMs);
+  };
+}
+
+export function toInstant({ date, time }: LocalDateTime, timeZone: string): string {
+  return new Date(createDayConverter(date, timeZone)(time)).toISOString();
 }
 
 export function addDays(date: string, dayCount: number): string {

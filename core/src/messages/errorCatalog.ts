@@ -176,6 +176,11 @@ export const ERROR_CATALOG = {
     "Teams, format and fixtures can't change once a result is validated.",
     "Times, formato e jogos não podem mudar depois do primeiro resultado validado.",
   ),
+  modality_has_reports: defineError(
+    409,
+    "A result has been reported, so the sport can't change to one that is scored differently.",
+    "Já há resultado informado, então não dá para trocar por uma modalidade com outra contagem.",
+  ),
   not_published: defineError(
     409,
     "Publish the championship first.",

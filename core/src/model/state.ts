@@ -145,9 +145,12 @@ export function listActiveReports(state: ChampionshipState, matchId: string): Re
   return state.reports.filter((report) => report.matchId === matchId && !report.isVoid);
 }
 
-/** Teams and format are locked from the first validated match on. */
-export function hasValidatedMatch(state: ChampionshipState): boolean {
-  return state.matches.some((match) => match.status === "validated");
+/** Teams and format lock at the first validated match, or at a withdrawal whose walkover is still to come. */
+export function hasStarted(state: ChampionshipState): boolean {
+  return (
+    state.matches.some((match) => match.status === "validated") ||
+    state.teams.some((team) => team.withdrawal !== null)
+  );
 }
 
 export function listMediaPaths(state: ChampionshipState): string[] {

@@ -42,7 +42,8 @@ export function toNotificationView(entry: InboxEntry, language: Language): Notif
     matchId,
     isRead,
     createdAt,
-    path: `/championship/${championshipId}${suffix}`,
+    // A rejected captain may not be allowed to see the championship.
+    path: type === "team_rejected" ? "/" : `/championship/${championshipId}${suffix}`,
     ...renderNotification(entry, language),
   };
 }

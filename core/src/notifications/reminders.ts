@@ -16,12 +16,11 @@ export const UNREAD_MAIL_DELAY_MINUTES = 15;
 /** False once somebody has dealt with what the notification asked for, so no mail is due. */
 export function isActionPending(
   state: ChampionshipState,
-  { matchId }: NotificationContent,
+  { type, matchId }: NotificationContent,
 ): boolean {
   if (matchId === null) return state.teams.some((team) => team.status === "pending");
-  return state.matches.some(
-    ({ id, status }) => id === matchId && (status === "reported" || status === "disputed"),
-  );
+  const awaitedStatus = type === "result_disputed" ? "disputed" : "reported";
+  return state.matches.some(({ id, status }) => id === matchId && status === awaitedStatus);
 }
 
 export function createReminders({ championshipId, id: matchId, revision }: Match): Reminder[] {

@@ -145,7 +145,7 @@ const definitions = {
     authorize: requireTeamManager,
     creates: "players",
     run: teams.addPlayer,
-    respond: (state, _, { id }) => getPlayerDetail(state, id),
+    respond: teams.getAddedPlayer,
   },
   importPlayers: {
     authorize: requireTeamManager,

@@ -37,28 +37,35 @@ function mergeEvents(reported: MatchEvent[], confirmed: MatchEvent[], side: Side
   if (!reported.some(isSideGoal)) return [...reported, ...additions];
 
   // The report lists this side's goals, so each addition must fill the blanks of one of them.
-  const openGoals = subtractEvents(reported, confirmed).filter(isSideGoal);
-  const completedGoals = new Map<MatchEvent, MatchEvent>();
+  const merged = [...reported];
+  const openGoals = new Set(subtractEvents(reported, confirmed).filter(isSideGoal));
   for (const addition of additions) {
-    const [goal] = openGoals
-      .filter((candidate) => !completedGoals.has(candidate) && isCompatible(candidate, addition))
+    const [goal] = [...openGoals]
+      .filter((candidate) => isCompatible(candidate, addition))
       .sort(
         (left, right) => countSharedFields(right, addition) - countSharedFields(left, addition),
       );
     if (!goal) throw new DomainError("confirm_differs");
-    completedGoals.set(goal, {
-      ...goal,
+    const completed = {
+      ...addition,
       playerId: goal.playerId ?? addition.playerId,
       assistPlayerId: goal.assistPlayerId ?? addition.assistPlayerId,
       minute: goal.minute ?? addition.minute,
-    });
+    };
+    const remainder = { ...goal, count: goal.count - addition.count };
+    merged.splice(merged.indexOf(goal), 1, completed, remainder);
+    openGoals.delete(goal);
+    openGoals.add(remainder);
   }
-  return reported.map((event) => completedGoals.get(event) ?? event);
+  return merged.filter((event) => event.count > 0);
 }
 
+/** An unknown scorer's count can be shared among several players. A named scorer's cannot change. */
 function isCompatible(goal: MatchEvent, addition: MatchEvent): boolean {
+  const fitsCount =
+    goal.playerId === null ? addition.count <= goal.count : addition.count === goal.count;
   return (
-    goal.count === addition.count &&
+    fitsCount &&
     OPTIONAL_FIELDS.every(
       (field) =>
         goal[field] === null || addition[field] === null || goal[field] === addition[field],

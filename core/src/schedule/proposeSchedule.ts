@@ -1,17 +1,17 @@
 import type { ScheduleAssignment, ScheduleOptions } from "../contract";
 import {
   addDays,
+  createDayConverter,
   getWeekday,
   MINUTE_MS,
   removeDuplicates,
   requireDefined,
-  toInstant,
-  toNameKey,
 } from "../lib";
 import { DomainError } from "../messages";
 import type { Match } from "../model";
 import { balanceKickOffTimes } from "./balanceKickOffTimes";
 import { createScheduleTasks, type ScheduleTask, type TimeSlot } from "./scheduleTasks";
+import { VenueCalendar } from "./VenueCalendar";
 
 const MAX_YEARS = 10;
 
@@ -22,31 +22,28 @@ export function proposeSchedule(
   options: ScheduleOptions,
 ): ScheduleAssignment[] {
   const tasks = createScheduleTasks(matches, timeZone);
-  const usedSlots = tasks.flatMap(({ slot }) => (slot ? [slot] : []));
   const openTasks = tasks.filter(({ slot }) => slot === null);
   if (openTasks.length === 0) throw new DomainError("nothing_to_schedule");
-
   const canUseSlot = createSlotCheck(options);
-  const queue = [...openTasks];
-  const lastDate = addDays(options.startDate, MAX_YEARS * 365);
-  for (let date = options.startDate; queue.length > 0; date = addDays(date, 1)) {
-    if (date > lastDate) throw new DomainError("schedule_too_long", { limit: MAX_YEARS });
-    if (!options.weekdays.includes(getWeekday(date)) || options.excludedDates.includes(date))
-      continue;
-    const daySlots = listDaySlots(date, timeZone, options);
-    const nearbyDates = [addDays(date, -1), date, addDays(date, 1)];
-    const occupiedSlots = usedSlots.filter((slot) => nearbyDates.includes(slot.date));
-    for (const slot of daySlots) {
-      if (occupiedSlots.some((occupied) => isVenueClash(occupied, slot, options))) continue;
-      const queueIndex = queue.findIndex((candidate) => canUseSlot(candidate, slot));
-      const task = queue[queueIndex];
-      if (!task) continue;
-      queue.splice(queueIndex, 1);
+  const venues = new VenueCalendar(options.venues, options.matchMinutes);
+  for (const { slot } of tasks) if (slot) venues.book(slot);
+
+  // Only matches whose predecessors have a slot are candidates, which keeps each search short.
+  const readyTasks = openTasks.filter(isReady);
+  for (const kickOff of generateKickOffs(timeZone, options)) {
+    for (const venue of venues.listFree(kickOff.startMs)) {
+      const slot = { ...kickOff, venue };
+      const task = readyTasks.find((candidate) => canUseSlot(candidate, slot));
+      if (!task) break;
       task.slot = slot;
-      occupiedSlots.push(slot);
-      usedSlots.push(slot);
+      venues.book(slot);
+      readyTasks.splice(readyTasks.indexOf(task), 1);
+      readyTasks.push(...removeDuplicates(task.successors).filter(isReady));
+      readyTasks.sort((left, right) => left.order - right.order);
     }
+    if (readyTasks.length === 0) break;
   }
+  if (readyTasks.length > 0) throw new DomainError("schedule_too_long", { limit: MAX_YEARS });
 
   balanceKickOffTimes(openTasks, canUseSlot);
   return openTasks.map(({ match, slot }) => {
@@ -55,24 +52,23 @@ export function proposeSchedule(
   });
 }
 
-function listDaySlots(
-  date: string,
-  timeZone: string,
-  { times, venues }: ScheduleOptions,
-): TimeSlot[] {
-  return removeDuplicates(times)
-    .sort()
-    .flatMap((time) => {
-      const startMs = Date.parse(toInstant({ date, time }, timeZone));
-      return venues.map((venue) => ({ startMs, date, time, venue }));
-    });
+function isReady(task: ScheduleTask): boolean {
+  return task.predecessors.every(({ slot }) => slot !== null);
 }
 
-function isVenueClash(left: TimeSlot, right: TimeSlot, { matchMinutes }: ScheduleOptions): boolean {
-  return (
-    Math.abs(left.startMs - right.startMs) < matchMinutes * MINUTE_MS &&
-    toNameKey(left.venue) === toNameKey(right.venue)
-  );
+function* generateKickOffs(
+  timeZone: string,
+  options: ScheduleOptions,
+): Generator<Omit<TimeSlot, "venue">> {
+  const times = removeDuplicates(options.times).sort();
+  const firstWeekday = getWeekday(options.startDate);
+  for (let dayIndex = 0; dayIndex < MAX_YEARS * 365; dayIndex += 1) {
+    if (!options.weekdays.includes((firstWeekday + dayIndex) % 7)) continue;
+    const date = addDays(options.startDate, dayIndex);
+    if (options.excludedDates.includes(date)) continue;
+    const toEpochMs = createDayConverter(date, timeZone);
+    for (const time of times) yield { date, time, startMs: toEpochMs(time) };
+  }
 }
 
 function createSlotCheck({

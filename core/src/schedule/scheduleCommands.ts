@@ -1,5 +1,5 @@
 import { requireRow } from "../access";
-import type { CommandInput } from "../contract";
+import type { CommandInput, MatchSummary } from "../contract";
 import { addDays, DAY_MS, indexById, toInstant, toLocalDateTime } from "../lib";
 import { DomainError } from "../messages";
 import {
@@ -84,14 +84,15 @@ export function applySchedule(
   return rescheduleMatches(patchChampionship(state, { matchMinutes }), context, schedules);
 }
 
+type Postponement = Pick<CommandInput<"postponeRound">, "round" | "date" | "includeLaterRounds">;
+
 /** Moves by whole local days, so kick-off times survive a change of daylight saving time. */
-export function postponeRound(
-  state: ChampionshipState,
-  context: CommandContext,
-  { round, date, includeLaterRounds }: CommandInput<"postponeRound">,
-): CommandResult {
-  const { timeZone } = state.championship;
-  const movable = state.matches.flatMap((match) => {
+export function listPostponedMatches(
+  matches: readonly MatchSummary[],
+  timeZone: string,
+  { round, date, includeLaterRounds }: Postponement,
+): MatchSummary[] {
+  const movable = matches.flatMap((match) => {
     const isIncluded = match.round === round || (includeLaterRounds && match.round > round);
     return isIncluded && match.status === "scheduled" && match.scheduledAt
       ? [{ match, local: toLocalDateTime(match.scheduledAt, timeZone) }]
@@ -101,16 +102,28 @@ export function postponeRound(
     .filter(({ match }) => match.round === round)
     .map(({ local }) => local.date)
     .sort();
-  if (!firstDate) throw new DomainError("nothing_to_postpone");
+  if (!firstDate) return [];
   const dayCount = (Date.parse(date) - Date.parse(firstDate)) / DAY_MS;
-  const schedules = new Map(
-    movable.map(({ match, local }) => [
-      match.id,
-      {
-        venue: match.venue,
-        scheduledAt: toInstant({ date: addDays(local.date, dayCount), time: local.time }, timeZone),
-      },
-    ]),
+  return movable.map(({ match, local }) => ({
+    ...match,
+    scheduledAt: toInstant({ date: addDays(local.date, dayCount), time: local.time }, timeZone),
+  }));
+}
+
+export function postponeRound(
+  state: ChampionshipState,
+  context: CommandContext,
+  postponement: Postponement,
+): CommandResult {
+  const movedMatches = listPostponedMatches(
+    state.matches,
+    state.championship.timeZone,
+    postponement,
   );
-  return rescheduleMatches(state, context, schedules);
+  if (movedMatches.length === 0) throw new DomainError("nothing_to_postpone");
+  return rescheduleMatches(
+    state,
+    context,
+    new Map(movedMatches.map(({ id, scheduledAt, venue }) => [id, { scheduledAt, venue }])),
+  );
 }

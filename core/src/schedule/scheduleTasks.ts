@@ -6,6 +6,8 @@ export type TimeSlot = { startMs: number; date: string; time: string; venue: str
 /** A match to schedule, with the matches that constrain it. */
 export type ScheduleTask = {
   match: Match;
+  /** The match's index in the fixture list. Lower ones are scheduled first. */
+  order: number;
   teamIds: string[];
   /** Set from the start for a match that was played, and by the scheduler otherwise. */
   slot: TimeSlot | null;
@@ -18,9 +20,10 @@ export type ScheduleTask = {
 
 /** Keeps the order of `matches`. Leaves out matches that took no time or whose time is unknown. */
 export function createScheduleTasks(matches: readonly Match[], timeZone: string): ScheduleTask[] {
-  const tasks = matches.flatMap((match): ScheduleTask[] => {
+  const tasks = matches.flatMap((match, order): ScheduleTask[] => {
     const task = {
       match,
+      order,
       teamIds: listTeamIds(match),
       slot: null,
       predecessors: [],

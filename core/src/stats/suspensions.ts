@@ -1,4 +1,5 @@
 import type { SuspensionsView } from "../contract";
+import { compareText } from "../lib";
 import {
   isPlayed,
   sortChronologically,
@@ -44,14 +45,19 @@ export function computeSuspensions(state: ChampionshipState): SuspensionsView {
   return view;
 }
 
-/** Walkovers and void matches serve no suspension. A skipped match comes after those still ahead. */
+/** Walkovers and void matches serve no suspension. A skipped, undated match comes after those still ahead. */
 function listInPlayingOrder(matches: Match[]): Match[] {
-  const contested = sortChronologically(matches.filter((match) => match.outcome === null));
-  const lastPlayedIndex = contested.map(isPlayed).lastIndexOf(true);
-  const skipped = contested.filter(
-    (match, index) => index < lastPlayedIndex && match.status === "scheduled",
-  );
-  return [...contested.filter((match) => !skipped.includes(match)), ...skipped];
+  const past = matches.filter((match) => match.status !== "scheduled" && match.outcome === null);
+  const orderField = past.every((match) => match.scheduledAt !== null)
+    ? "scheduledAt"
+    : "firstReportedAt";
+  past.sort((left, right) => compareText(left[orderField] ?? "", right[orderField] ?? ""));
+
+  const latestRound = Math.max(...past.map((match) => match.round));
+  const upcoming = sortChronologically(matches.filter((match) => match.status === "scheduled"));
+  const isSkipped = (match: Match): boolean =>
+    match.scheduledAt === null && match.round < latestRound;
+  return [...past, ...upcoming.filter((match) => !isSkipped(match)), ...upcoming.filter(isSkipped)];
 }
 
 /** A player serves one suspension per match. */

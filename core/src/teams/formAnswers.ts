@@ -1,4 +1,4 @@
-import { toNameKey } from "../lib";
+import { removeInvisibleCharacters, toNameKey } from "../lib";
 import { DomainError, type ErrorCode } from "../messages";
 import type { FormAnswers, FormField } from "../model";
 
@@ -6,7 +6,7 @@ type RawAnswer = string | number | null | undefined;
 
 const PLAIN_NUMBER = /^[+-]?(\d+|\d*[.,]\d+)$/;
 const GROUPED_NUMBER = /^[+-]?[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*((?!\1)[.,]\d+)?$/;
-const PHONE_SEPARATORS = /[\s()./\u2010-\u2015\u200e\u202a-\u202e-]/g;
+const PHONE_SEPARATORS = /[\s()./\u2010-\u2015-]/g;
 
 function createAnswerError(code: ErrorCode, field: FormField, value: string): DomainError {
   return new DomainError(code, { label: field.label, value }, { field: `formAnswers.${field.id}` });
@@ -27,7 +27,7 @@ function parseNumber(field: FormField, text: string): number {
 
 /** Returns the answer in its stored form, or null for a blank optional one. */
 export function parseFormAnswer(field: FormField, answer: RawAnswer): string | number | null {
-  const text = String(answer ?? "").trim();
+  const text = removeInvisibleCharacters(String(answer ?? "")).trim();
   if (text === "") {
     if (field.required) throw createAnswerError("answer_required", field, text);
     return null;

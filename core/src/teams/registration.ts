@@ -3,7 +3,7 @@ import type { CommandInput } from "../contract";
 import { refreshFixtures, requireNotStarted } from "../fixtures";
 import { DomainError } from "../messages";
 import {
-  hasValidatedMatch,
+  hasStarted,
   insertRows,
   LIMITS,
   updateRow,
@@ -23,7 +23,7 @@ import {
 } from "./teamRules";
 
 export function isAcceptingTeams(state: ChampionshipState): boolean {
-  return state.championship.status !== "draft" && !hasValidatedMatch(state);
+  return state.championship.status !== "draft" && !hasStarted(state);
 }
 
 export function requireApplicant(

@@ -8,7 +8,8 @@ import {
   type Team,
   type ViewContext,
 } from "../model";
-import { narrowToTeam, toPlayerViews } from "../stats";
+import { DomainError } from "../messages";
+import { getPlayerDetail, narrowToTeam, toPlayerViews } from "../stats";
 
 export function toTeamSummary(
   state: ChampionshipState,
@@ -53,6 +54,15 @@ export function getTeam(
   // A repeated registration names its team by a caller-chosen id, which may be someone else's.
   requireTeamViewer(state, context, input);
   return toTeamView(state, context, requireRow(state, "teams", input.teamId));
+}
+
+export function getAddedPlayer(
+  state: ChampionshipState,
+  _context: ViewContext,
+  { id, teamId }: { id: string; teamId: string },
+): RouteOutput<"addPlayer"> {
+  if (requireRow(state, "players", id).teamId !== teamId) throw new DomainError("id_in_use");
+  return getPlayerDetail(state, id);
 }
 
 export function getTeamWithRoster(

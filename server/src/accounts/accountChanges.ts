@@ -68,7 +68,9 @@ export async function deleteAccount(
   user: User,
 ): Promise<void> {
   await runTransaction(database, async (transaction) => {
-    // The lock stops the user from joining another championship meanwhile.
+    // Championships are locked before the user, in the same order as in a write that notifies them.
+    await incrementVersions(transaction, await listParticipationIds(transaction, user.id));
+    // This lock stops the user from joining another championship meanwhile.
     await transaction.select().from(users).where(eq(users.id, user.id)).for("update");
     for (const id of await listParticipationIds(transaction, user.id)) {
       const { state } = await store.lock(transaction, toChampionshipScope(id));

@@ -111,7 +111,6 @@ export class ChampionshipStore {
     const state =
       head && (this.getCachedState(head) ?? (await loadStates(transaction, [head.id]))[0]);
     if (!state) throw createScopeError(scope);
-    this.cacheState(state);
     return { state, benefits: getBenefits(head, new Date().toISOString()) };
   }
 
@@ -119,11 +118,11 @@ export class ChampionshipStore {
   async write<Result extends CommandResult>(
     scope: Scope,
     actorId: string | null,
-    change: (snapshot: Snapshot) => Result,
+    change: (snapshot: Snapshot, transaction: Transaction) => Result | Promise<Result>,
   ): Promise<Result> {
     const committed = await runTransaction(this.database, async (transaction) => {
       const snapshot = await this.lock(transaction, scope);
-      const result = change(snapshot);
+      const result = await change(snapshot, transaction);
       if (result.state !== snapshot.state)
         await saveState(transaction, snapshot.state, result.state);
       await saveEffects(transaction, result, actorId);

@@ -1,5 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { DomainError } from "@copaviva/core/messages";
 import type { CommandContext, OwnerBenefits, ViewContext } from "@copaviva/core/model";
+import { eq } from "drizzle-orm";
+import { users, type Transaction } from "../database";
 import type { RequestContext, Session } from "../http";
 import { generateSecureRandom } from "../secureRandom";
 
@@ -8,6 +11,17 @@ export function toViewContext(
   benefits: OwnerBenefits,
 ): ViewContext {
   return { userId: session?.user.id ?? null, language, mediaBaseUrl, benefits };
+}
+
+/** A rename does not yet know of the championship that a user's first write joins, so it must wait. */
+export async function lockUserName(transaction: Transaction, userId: string): Promise<string> {
+  const [user] = await transaction
+    .select({ displayName: users.displayName })
+    .from(users)
+    .where(eq(users.id, userId))
+    .for("share");
+  if (!user) throw new DomainError("unauthenticated");
+  return user.displayName;
 }
 
 export function toCommandContext(

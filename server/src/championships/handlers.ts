@@ -16,7 +16,7 @@ import { abuseReports, runTransaction, type Database } from "../database";
 import type { RequestContext, RouteHandlers, Session } from "../http";
 import type { MediaStore } from "../media";
 import { toChampionshipScope, type ChampionshipStore } from "./ChampionshipStore";
-import { toCommandContext, toViewContext } from "./contexts";
+import { lockUserName, toCommandContext, toViewContext } from "./contexts";
 import { loadStates } from "./loadStates";
 import { deleteState, insertState } from "./saveState";
 
@@ -47,7 +47,10 @@ export function createChampionshipHandlers({
       await transaction.execute(sql`select pg_advisory_xact_lock(hashtext(${id}))`);
       let [state] = await loadStates(transaction, [id]);
       if (!state) {
-        state = await buildState(commandContext);
+        state = await buildState({
+          ...commandContext,
+          userName: await lockUserName(transaction, commandContext.userId),
+        });
         await insertState(transaction, state);
       }
       requireOwnCreation(state, commandContext);

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { requireViewer } from "@copaviva/core/access";
+import { canViewChampionship, requireViewer } from "@copaviva/core/access";
 import {
   getRoute,
   ROUTE_NAMES,
@@ -25,7 +25,7 @@ import {
 import { ResponseBody, type RequestContext, type RouteHandlers, type Session } from "../http";
 import type { MediaStore } from "../media";
 import { createStateCache, toChampionshipScope, type ChampionshipStore } from "./ChampionshipStore";
-import { toCommandContext, toViewContext } from "./contexts";
+import { lockUserName, toCommandContext, toViewContext } from "./contexts";
 
 type Dependencies = { store: ChampionshipStore; media: MediaStore };
 
@@ -45,7 +45,10 @@ export function createOperationHandlers({
       requireViewer(state, toViewContext(context, benefits));
       return getBody(
         state,
-        () => new ResponseBody(JSON.stringify(sharedViews[name](state, context))),
+        () =>
+          new ResponseBody(JSON.stringify(sharedViews[name](state, context)), {
+            isPublic: canViewChampionship(state, null),
+          }),
       );
     };
   }
@@ -82,19 +85,23 @@ export function createOperationHandlers({
     input: ParsedInput<Name>,
     context: RequestContext<Session>,
   ): Promise<RouteOutput<Name>> {
+    const userId = context.session.user.id;
     const file = await saveUpload(name, input, context);
     const commandInput = { id: randomUUID(), ...input, file } as CommandInput<Name>;
     try {
       const { state, output } = await store.write(
         getScope(name, input),
-        context.session.user.id,
-        (snapshot) =>
-          runCommand(
+        userId,
+        async (snapshot, transaction) => {
+          const userName =
+            snapshot.state.participantNames[userId] ?? (await lockUserName(transaction, userId));
+          return runCommand(
             name,
             snapshot.state,
-            toCommandContext(context, snapshot.benefits),
+            { ...toCommandContext(context, snapshot.benefits), userName },
             commandInput,
-          ),
+          );
+        },
       );
       if (file && !listMediaPaths(state).includes(file.path))
         await media.deletePaths([file.path, file.thumbnailPath]);

@@ -7,19 +7,31 @@ const COMPRESSION_THRESHOLD_BYTES = 1024;
 /** A serialized answer that can be sent many times. It is compressed on first need. */
 export class ResponseBody {
   private readonly content: Buffer;
+  private readonly contentType: string;
+  private readonly isPublic: boolean;
   private readonly etag: string;
   private compressedContent: Buffer | undefined;
 
   constructor(
     text: string,
-    private readonly contentType: string = "application/json",
+    {
+      contentType = "application/json",
+      isPublic = false,
+    }: { contentType?: string; isPublic?: boolean } = {},
   ) {
+    this.contentType = contentType;
+    this.isPublic = isPublic;
     this.content = Buffer.from(text);
     this.etag = `W/"${hash("sha1", this.content, "base64url")}"`;
   }
 
+  /** Only a public answer may enter the device's HTTP cache, which signing out cannot clear. */
   send(request: Request, response: Response): void {
-    response.setHeader("Cache-Control", "private, no-cache");
+    const isPublic = this.isPublic || request.headers.authorization === undefined;
+    response.setHeader(
+      "Cache-Control",
+      isPublic && request.method === "GET" ? "private, no-cache" : "no-store",
+    );
     response.setHeader("Vary", "Accept-Encoding");
     response.setHeader("ETag", this.etag);
     if (request.method === "GET" && request.headers["if-none-match"]?.includes(this.etag)) {

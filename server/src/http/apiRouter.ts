@@ -75,10 +75,9 @@ export function createApiRouter({
     if (!route.output) response.status(204).end();
     else if (output instanceof ResponseBody) output.send(request, response);
     else
-      new ResponseBody(
-        typeof output === "string" ? output : JSON.stringify(output),
-        route.contentType,
-      ).send(request, response);
+      new ResponseBody(typeof output === "string" ? output : JSON.stringify(output), {
+        contentType: route.contentType,
+      }).send(request, response);
   }
 
   const router = Router();

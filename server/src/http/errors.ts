@@ -14,7 +14,9 @@ const TRANSIENT_ERROR_MESSAGE =
 function toDomainError(error: unknown): DomainError {
   if (error instanceof DomainError) return error;
   if (error instanceof URIError) return new DomainError("not_found");
-  const { code, message } = unwrapError(error);
+  const { code, message, status } = unwrapError(error);
+  // Express's file server refuses a bad Range or precondition this way.
+  if (status !== undefined && status < 500) return new DomainError("malformed_request");
   if (code === UNIQUE_VIOLATION) return new DomainError("id_in_use");
   const isTransient =
     TRANSIENT_ERROR_CODE.test(String(code)) || TRANSIENT_ERROR_MESSAGE.test(message);
@@ -36,6 +38,10 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     if (domainError instanceof RateLimitError)
       response.set("Retry-After", String(domainError.retryAfterSeconds));
-    response.status(domainError.status).json({ error: domainError.toBody(getLanguage(request)) });
+    response
+      .status(domainError.status)
+      .set("Cache-Control", "no-store")
+      .type("json")
+      .json({ error: domainError.toBody(getLanguage(request)) });
   };
 }

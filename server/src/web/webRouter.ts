@@ -33,7 +33,7 @@ export function createWebRouter({
     return router;
   }
   const appHtml = readFileSync(appHtmlPath, "utf8");
-  const appPage = new ResponseBody(appHtml, "text/html");
+  const appPage = new ResponseBody(appHtml, { contentType: "text/html" });
   const getImage = createStateCache<Promise<Buffer>>();
   const pageCaches = {
     en: createStateCache<ResponseBody>(),
@@ -81,10 +81,9 @@ export function createWebRouter({
     pageCaches[language](
       state,
       () =>
-        new ResponseBody(
-          renderPreviewPage(appHtml, state, language, settings.PUBLIC_URL),
-          "text/html",
-        ),
+        new ResponseBody(renderPreviewPage(appHtml, state, language, settings.PUBLIC_URL), {
+          contentType: "text/html",
+        }),
     ).send(request, response);
   });
 

@@ -65,13 +65,13 @@ export function ArtworkEditor({
   const page = pages.find(({ key }) => key === pageKey) ?? findLikeliestPage(pages);
 
   const { mutate: exportImage, isPending } = useMutation({
-    async mutationFn(view: View) {
-      await shareFile(
-        await captureArtwork(view, size),
+    mutationFn: (view: View) => captureArtwork(view, size),
+    onSuccess: (uri) =>
+      void shareFile(
+        uri,
         toFileName(`${championship.name} ${page?.label}`, "png"),
         "image/png",
-      );
-    },
+      ).catch(reportError),
     onError: (error) => reportError(error),
   });
 

@@ -41,7 +41,8 @@ function CodeBoxes({
         autoComplete="one-time-code"
         value={code}
         onChangeText={(text) => onChange(text.replace(/\D/g, "").slice(0, SIGN_IN_CODE_LENGTH))}
-        className="absolute inset-0 text-[16px] text-transparent outline-none"
+        // Not text-transparent: Android reads the colour value 0 as unset and draws black.
+        className="absolute inset-0 text-[16px] text-white/0 outline-none"
       />
     </View>
   );

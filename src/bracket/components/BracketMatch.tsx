@@ -40,7 +40,7 @@ export function BracketMatch({ node }: { node: BracketNode }): ReactElement {
               variant={isDimmed ? "caption" : "tag"}
               color={isDimmed ? "muted" : "ink"}
               numberOfLines={2}
-              maxFontSizeMultiplier={1.2}
+              allowFontScaling={false}
               className="flex-1"
             >
               {name}

@@ -39,7 +39,7 @@ function NativePicker({ label, mode, value, onChange }: Props): ReactElement {
   const { t, language } = useI18n();
   // The pickers work in the device's zone, so the wall-clock value is parsed and formatted there too.
   const pickerValue = dayjs(
-    mode === "date" ? value || undefined : `2000-01-01T${value || "12:00"}`,
+    mode === "date" ? value || undefined : `${dayjs().year()}-01-01T${value || "12:00"}`,
   ).toDate();
 
   function handleChange(event: DateTimePickerEvent, date?: Date): void {

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { getErrorMessage, isRetryable, type MutationState } from "@/api";
 import { useI18n } from "@/i18n";
+import { useAnnouncement } from "@/lib/announcements";
 import { AppText } from "./AppText";
 import { TINTS, type Tint } from "./Badge";
 import { Button } from "./Button";
@@ -23,6 +24,7 @@ export function Notice({
   icon = DEFAULT_ICONS[tint],
   children,
 }: Props): ReactElement {
+  useAnnouncement(tint === "negative" ? message : undefined);
   return (
     <View
       role={tint === "negative" ? "alert" : "status"}

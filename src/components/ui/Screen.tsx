@@ -1,11 +1,12 @@
 import type { Href } from "expo-router";
-import { createContext, use, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { KeyboardStickyView } from "@/lib/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useI18n } from "@/i18n";
 import { goBack } from "@/lib/navigation";
 import { AppText } from "./AppText";
+import { FooterHeightContext } from "./FormBody";
 import { IconButton } from "./IconButton";
 import { OfflineBanner } from "./OfflineBanner";
 import { Pinstripes } from "./Pinstripes";
@@ -40,6 +41,7 @@ export function Screen({ title, subtitle, action, footer, onBack, children }: Pr
   const { t } = useI18n();
   const insets = useSafeAreaInsets();
   const defaults = use(ScreenDefaultsContext);
+  const [footerHeight, setFooterHeight] = useState(0);
   const caption = subtitle ?? defaults.subtitle;
   return (
     <ScreenBackground>
@@ -63,10 +65,17 @@ export function Screen({ title, subtitle, action, footer, onBack, children }: Pr
         <View className="w-11">{action}</View>
       </View>
       <OfflineBanner />
-      <View className="flex-1">{children}</View>
+      <FooterHeightContext value={footer ? footerHeight : 0}>
+        <View className="flex-1">{children}</View>
+      </FooterHeightContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View className="gap-2 border-t border-line bg-canvas px-5 py-3">{footer}</View>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            className="gap-2 border-t border-line bg-canvas px-5 py-3"
+          >
+            {footer}
+          </View>
         </KeyboardStickyView>
       )}
     </ScreenBackground>

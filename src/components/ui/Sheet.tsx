@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { KeyboardAvoidingView } from "@/lib/keyboard";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useI18n } from "@/i18n";
@@ -56,6 +56,7 @@ export function Sheet({ isOpen, title, onClose, onClosed, children }: Props): Re
         />
         <Surface
           tone="light"
+          onAccessibilityEscape={onClose}
           className="w-full max-w-column shrink self-center rounded-t-sheet bg-card"
         >
           <View className="mt-2 h-1 w-10 self-center rounded-full bg-line" />

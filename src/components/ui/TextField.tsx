@@ -2,7 +2,8 @@ import { clsx } from "clsx";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
 import { TextInput, View, type TextInputProps } from "react-native";
-import { fontStyles, usePalette } from "@/theme";
+import { useAnnouncement } from "@/lib/announcements";
+import { fontStyles } from "@/theme";
 import { AppText } from "./AppText";
 
 type FieldProps = { label: string; hint?: string; error?: string };
@@ -14,6 +15,7 @@ export function Field({
   error,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       <AppText variant="tag" color="muted">
@@ -37,17 +39,16 @@ export function Field({
 export type TextFieldProps = FieldProps & TextInputProps & { ref?: Ref<TextInput> };
 
 export function TextField({ label, hint, error, ...inputProps }: TextFieldProps): ReactElement {
-  const palette = usePalette();
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
-        placeholderTextColor={palette.muted}
+
         maxFontSizeMultiplier={1.6}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         style={fontStyles.regular}
         className={clsx(
-          "rounded-2xl border bg-field px-4 py-3 text-[16px] text-ink",
+          "rounded-2xl border bg-field px-4 py-3 text-[16px] text-ink placeholder:text-muted",
           inputProps.multiline ? "max-h-64 min-h-32" : "min-h-[52px]",
           error ? "border-negative" : "border-transparent",
         )}

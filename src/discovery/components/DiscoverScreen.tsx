@@ -7,8 +7,8 @@ import { CityPicker, type City } from "@/city";
 import {
   Button,
   ChipGroup,
+  FormBody,
   Notice,
-  ScrollBody,
   Sheet,
   Spinner,
   TabScreen,
@@ -25,11 +25,27 @@ const SEARCH_DELAY_MS = 300;
 
 type Origin = Pick<City, "name" | "lat" | "lng">;
 
-function OriginPicker({ onSelect }: { onSelect: (city: Origin | null) => void }): ReactElement {
+function OriginPicker({
+  notice,
+  onSelect,
+}: {
+  notice?: string;
+  onSelect: (city: Origin | null) => void;
+}): ReactElement {
   const { t } = useI18n();
   const { city = null, lat = null, lng = null } = useCurrentUser() ?? {};
+  const locateButton = (
+    <Button
+      isCompact
+      variant="secondary"
+      icon="navigate-outline"
+      label={t("discovery.useLocation")}
+      onPress={() => onSelect(null)}
+    />
+  );
   return (
     <View className="gap-3">
+      {notice && <Notice icon="location" message={notice} />}
       {city !== null && lat !== null && lng !== null && (
         <Button
           isCompact
@@ -39,14 +55,9 @@ function OriginPicker({ onSelect }: { onSelect: (city: Origin | null) => void })
           onPress={() => onSelect({ name: city, lat, lng })}
         />
       )}
-      <Button
-        isCompact
-        variant="secondary"
-        icon="navigate-outline"
-        label={t("discovery.useLocation")}
-        onPress={() => onSelect(null)}
-      />
+      {!notice && locateButton}
       <CityPicker onSelect={onSelect} />
+      {notice && locateButton}
     </View>
   );
 }
@@ -76,10 +87,9 @@ export function DiscoverScreen(): ReactElement {
       );
     if (origin === undefined) return <Spinner />;
     return (
-      <ScrollBody>
-        <Notice icon="location" message={t("discovery.noLocation")} />
-        <OriginPicker onSelect={handleOrigin} />
-      </ScrollBody>
+      <FormBody>
+        <OriginPicker notice={t("discovery.noLocation")} onSelect={handleOrigin} />
+      </FormBody>
     );
   }
 
@@ -93,16 +103,18 @@ export function DiscoverScreen(): ReactElement {
           value={searchText}
           onChangeText={setSearchText}
         />
-        <ChipGroup
-          isScrollable
-          label={t("wizard.modality")}
-          options={[undefined, ...MODALITIES]}
-          value={modality}
-          onChange={setModality}
-          getLabel={(option) =>
-            option ? MODALITY_NAMES[option][language] : t("discovery.allSports")
-          }
-        />
+        {(query !== "" || origin !== null) && (
+          <ChipGroup
+            isScrollable
+            label={t("wizard.modality")}
+            options={[undefined, ...MODALITIES]}
+            value={modality}
+            onChange={setModality}
+            getLabel={(option) =>
+              option ? MODALITY_NAMES[option][language] : t("discovery.allSports")
+            }
+          />
+        )}
         {!query && origin !== null && (
           <View className="flex-row flex-wrap items-center justify-between">
             <ChipGroup

@@ -2,6 +2,10 @@ import { defineText } from "@copaviva/core/messages";
 
 export const schedule = {
   chooseRound: defineText("Choose a round", "Escolha a rodada"),
+  clash: defineText(
+    "On that date a team or venue would be in two matches at once.",
+    "Nessa data, um time ou local ficaria em dois jogos ao mesmo tempo.",
+  ),
   moveLater: defineText("Move later rounds too", "Mover também as rodadas seguintes"),
   moveLaterHint: defineText(
     "By the same number of days. Times and venues stay.",

@@ -20,8 +20,8 @@ export const team = {
   inviteCaptain: defineText("Invite a captain", "Convidar um capitão"),
   keep_played: defineText("Keep played results", "Manter os jogos disputados"),
   keep_playedHint: defineText(
-    "Only its unplayed matches become walkovers.",
-    "Só os jogos que faltam viram W.O.",
+    "Only matches without a validated result become walkovers.",
+    "Só os jogos sem resultado validado viram W.O.",
   ),
   linkAccount: defineText("Link to an account", "Vincular a uma conta"),
   linked: defineText("Has an account", "Tem conta"),

@@ -124,7 +124,6 @@ export function VersionComparison({
             <AppText variant="tag" color="muted" numberOfLines={1} className="px-1.5">
               {teamName}
             </AppText>
-            <VersionDetails report={report} other={versions[1 - index]?.report ?? report} />
             {onPick && (
               <Button
                 isCompact
@@ -134,6 +133,7 @@ export function VersionComparison({
                 onPress={() => onPick(report)}
               />
             )}
+            <VersionDetails report={report} other={versions[1 - index]?.report ?? report} />
           </View>
         ))}
       </View>

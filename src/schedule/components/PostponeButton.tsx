@@ -1,9 +1,10 @@
 import { addDays, toLocalDateTime } from "@copaviva/core/lib";
-import type { Round } from "@copaviva/core/schedule";
+import { dateField } from "@copaviva/core/contract";
+import { findClashes, listPostponedMatches, type Round } from "@copaviva/core/schedule";
 import { useState, type ReactElement } from "react";
 import { useApiMutation } from "@/api";
-import { useChampionship } from "@/championship";
-import { Button, DateTimeField, Sheet, SubmitButton, ToggleRow } from "@/components/ui";
+import { useChampionship, useChampionshipQuery } from "@/championship";
+import { Button, DateTimeField, Notice, Sheet, SubmitButton, ToggleRow } from "@/components/ui";
 import { useI18n } from "@/i18n";
 
 function PostponeForm({
@@ -16,9 +17,19 @@ function PostponeForm({
   onDone: () => void;
 }): ReactElement {
   const { t } = useI18n();
-  const { id: championshipId, timeZone } = useChampionship();
+  const { id: championshipId, timeZone, matchMinutes } = useChampionship();
   const [date, setDate] = useState(addDays(toLocalDateTime(firstKickOff, timeZone).date, 7));
   const [includeLaterRounds, setIncludeLaterRounds] = useState(true);
+  const matches = useChampionshipQuery("listMatches").data?.items ?? [];
+  const isDateValid = dateField.safeParse(date).success;
+  const movedMatches = isDateValid
+    ? listPostponedMatches(matches, timeZone, { round, date, includeLaterRounds })
+    : [];
+  const movedIds = new Set(movedMatches.map(({ id }) => id));
+  const fixedMatches = matches.filter(({ id }) => !movedIds.has(id));
+  const hasClash = movedMatches.some(
+    (match) => match.round === round && findClashes(fixedMatches, match, matchMinutes).length > 0,
+  );
   const postpone = useApiMutation("postponeRound", { onSuccess: onDone });
   return (
     <>
@@ -29,10 +40,11 @@ function PostponeForm({
         value={includeLaterRounds}
         onChange={setIncludeLaterRounds}
       />
+      {hasClash && <Notice icon="warning" message={t("schedule.clash")} />}
       <SubmitButton
         mutation={postpone}
         label={t("common.save")}
-        disabled={!date}
+        disabled={!isDateValid}
         onPress={() => postpone.submit({ championshipId, round, date, includeLaterRounds })}
       />
     </>

@@ -20,14 +20,14 @@ function CsvRow({
   const { api } = useServices();
   const { id: championshipId, name } = useChampionship();
   const { mutate: exportFile, isPending } = useMutation({
-    async mutationFn() {
-      const csv = await sendRequest(api, route, { championshipId });
+    mutationFn: () => sendRequest(api, route, { championshipId }),
+    onSuccess(csv) {
       // Decoding the answer drops the byte order mark, which Excel needs.
-      await shareTextFile(
+      shareTextFile(
         csv.replace(/^\uFEFF?/, "\uFEFF"),
         toFileName(`${name} ${title}`, "csv"),
         "text/csv",
-      );
+      ).catch(reportError);
     },
     onError: (error) => reportError(error),
   });

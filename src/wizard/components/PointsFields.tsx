@@ -1,10 +1,14 @@
 import { LIMITS, MODALITY_RULES } from "@copaviva/core/model";
-import type { ReactElement } from "react";
+import { lazy, Suspense, type ReactElement } from "react";
 import { View } from "react-native";
-import { Stepper, ToggleRow } from "@/components/ui";
+import { Spinner, Stepper, ToggleRow } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { useSetting } from "../settingsForm";
-import { TieBreakerList } from "./TieBreakerList";
+
+// Loaded on first use: it alone needs the gesture library.
+const TieBreakerList = lazy(async () => ({
+  default: (await import("./TieBreakerList")).TieBreakerList,
+}));
 
 export function PointsFields(): ReactElement {
   const { t } = useI18n();
@@ -18,7 +22,9 @@ export function PointsFields(): ReactElement {
         <Stepper label={t("wizard.pointsDraw")} max={LIMITS.points} {...useSetting("pointsDraw")} />
         <Stepper label={t("wizard.pointsLoss")} max={LIMITS.points} {...useSetting("pointsLoss")} />
       </View>
-      <TieBreakerList />
+      <Suspense fallback={<Spinner />}>
+        <TieBreakerList />
+      </Suspense>
       <Stepper
         label={t("wizard.walkoverScore")}
         max={LIMITS.score}

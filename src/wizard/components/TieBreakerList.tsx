@@ -2,7 +2,7 @@ import { formatTieBreaker } from "@copaviva/core/messages";
 import { MODALITY_RULES, TIE_BREAKERS, type TieBreaker } from "@copaviva/core/model";
 import { useState, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { Gesture } from "react-native-gesture-handler";
+import { Gesture, GestureHandlerRootView } from "react-native-gesture-handler";
 import ReorderableList, { reorderItems, useReorderableDrag } from "react-native-reorderable-list";
 import { AppText, Chip, Field, Icon, IconButton } from "@/components/ui";
 import { useI18n } from "@/i18n";
@@ -55,8 +55,10 @@ export function TieBreakerList(): ReactElement {
   const { t, language } = useI18n();
   const modality = useSetting("modality").value;
   const { value, onChange } = useSetting("tieBreakers");
-  // Limited to the handles, so that the page still scrolls from the rest of a row.
-  const [panGesture] = useState(() => Gesture.Pan().hitSlop({ left: 0, width: HANDLE_WIDTH }));
+  // On a handle it starts before the page's scroll does. From the rest of a row the page scrolls.
+  const [panGesture] = useState(() =>
+    Gesture.Pan().minDistance(1).hitSlop({ left: 0, width: HANDLE_WIDTH }),
+  );
   const chosen = value.filter(isConfigurable);
   const available = TIE_BREAKERS.filter(
     (option) =>
@@ -71,21 +73,23 @@ export function TieBreakerList(): ReactElement {
 
   return (
     <Field label={t("wizard.tieBreakers")} hint={t("wizard.tieBreakersHint")}>
-      <ReorderableList
-        data={chosen}
-        scrollEnabled={false}
-        panGesture={panGesture}
-        keyExtractor={(item) => item}
-        onReorder={({ from, to }) => setChosen(reorderItems(chosen, from, to))}
-        renderItem={({ item, index }) => (
-          <TieBreakerRow
-            name={getName(item)}
-            index={index}
-            onMoveUp={() => setChosen(reorderItems(chosen, index, index - 1))}
-            onRemove={() => setChosen(chosen.filter((other) => other !== item))}
-          />
-        )}
-      />
+      <GestureHandlerRootView style={{ flexGrow: 0 }}>
+        <ReorderableList
+          data={chosen}
+          scrollEnabled={false}
+          panGesture={panGesture}
+          keyExtractor={(item) => item}
+          onReorder={({ from, to }) => setChosen(reorderItems(chosen, from, to))}
+          renderItem={({ item, index }) => (
+            <TieBreakerRow
+              name={getName(item)}
+              index={index}
+              onMoveUp={() => setChosen(reorderItems(chosen, index, index - 1))}
+              onRemove={() => setChosen(chosen.filter((other) => other !== item))}
+            />
+          )}
+        />
+      </GestureHandlerRootView>
       <View className="flex-row flex-wrap gap-2">
         {available.map((option) => (
           <Chip

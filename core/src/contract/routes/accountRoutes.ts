@@ -62,7 +62,10 @@ export const accountRoutes = {
     method: "PUT",
     path: "/me/push-token",
     summary: "Attach a device's push token to this session",
-    input: z.object({ token: noteField.min(1), platform: z.enum(["ios", "android", "web"]) }),
+    input: z.object({
+      token: noteField.regex(/^[ -~]+$/),
+      platform: z.enum(["ios", "android", "web"]),
+    }),
   },
   submitPurchase: {
     method: "POST",

@@ -58,6 +58,12 @@ test("a repeated id adds nothing, even with an old revision", () => {
   ).toBe(state);
 });
 
+test("a pending report blocks a change to a sport that is scored differently", () => {
+  expect(() => runSteps("A report").cup.run("updateChampionship", { modality: "truco" })).toThrow(
+    "modality_has_reports",
+  );
+});
+
 test("an organizer's ruling on their own team's match is marked", () => {
   const cup = createKnockout("AB");
   cup.run("redeemLink", {

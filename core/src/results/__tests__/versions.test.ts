@@ -158,6 +158,18 @@ describe("mergeConfirmation, by the away side", () => {
     ).toEqual([{ ...awayGoal, minute: 7 }]);
   });
 
+  test("shares out points that the report gave to an unknown scorer", () => {
+    const unknown = createEvent("goal", "a1", { playerId: null, count: 30 });
+    const named = [
+      createEvent("goal", "a1", { count: 18 }),
+      createEvent("goal", "a2", { count: 10 }),
+    ];
+    expect(confirmReport({ events: [unknown] }, { events: named }).events).toEqual([
+      ...named,
+      { ...unknown, count: 2 },
+    ]);
+  });
+
   test.each<[string, Partial<ResultVersion>, Partial<ResultVersion>]>([
     ["change the score", {}, { awayScore: 2 }],
     ["add the opponent's scorers", {}, { events: homeGoals }],

@@ -120,6 +120,13 @@ describe("suspensions", () => {
     expect(listMissedRounds()).toEqual([4]);
   });
 
+  test("a red in a postponed match is not served in a match played before it", () => {
+    const { playRound, listMissedRounds } = createDisciplinedLeague();
+    playRound(2);
+    playRound(1, "red");
+    expect(listMissedRounds()).toEqual([4]);
+  });
+
   test("a walkover does not serve a suspension", () => {
     const { league, playRound, getOpponent, listMissedRounds } = createDisciplinedLeague();
     playRound(2, "red");

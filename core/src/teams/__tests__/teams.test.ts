@@ -4,9 +4,12 @@ import { parseFormAnswer } from "../formAnswers";
 
 const createOpenCup = () => new TestChampionship(["São João"], { registration: "open" });
 
-test.each(["sao joao", "SÃO  JOÃO ", "SãoJoão"])("the name %j is taken by São João", (name) => {
-  expect(() => createOpenCup().run("addTeam", { name })).toThrow("team_name_taken");
-});
+test.each(["sao joao", "SÃO  JOÃO ", "SãoJoão", "\u200eSão João"])(
+  "the name %j is taken by São João",
+  (name) => {
+    expect(() => createOpenCup().run("addTeam", { name })).toThrow("team_name_taken");
+  },
+);
 
 test("a pending request counts as a captaincy", () => {
   const cup = createOpenCup();
@@ -24,6 +27,19 @@ test("registering with another request's id reveals nothing", () => {
   const cup = createOpenCup();
   const { id } = cup.run("registerTeam", { name: "First" }, "ana").output;
   expect(() => cup.run("registerTeam", { id, name: "Second" }, "bia")).toThrow("not_found");
+});
+
+test("adding a player with the id of another team's player reveals nothing", () => {
+  const cup = new TestChampionship("AB");
+  const input = { id: cup.addPlayer("A", "Ana"), teamId: cup.getTeamId("B"), name: "Bia" };
+  expect(() => cup.run("addPlayer", input, "captain B")).toThrow("id_in_use");
+});
+
+test("a form field sent again without its id keeps the id that its answers refer to", () => {
+  const formFields = [{ label: "Phone", type: "phone" as const, required: true }];
+  const cup = new TestChampionship("A", { formFields });
+  const [{ id }] = cup.state.championship.formFields;
+  expect(cup.run("updateChampionship", { formFields }).output.formFields).toMatchObject([{ id }]);
 });
 
 test("a link hands the captaincy over, once", () => {

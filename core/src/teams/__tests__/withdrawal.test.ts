@@ -40,6 +40,20 @@ test("a correction moves an automatic walkover to the new winner without asking"
   expect(cup.state.championship.championTeamId).toBe(cup.getTeamId("B"));
 });
 
+test("a team that withdraws keeps a walkover that it won earlier", () => {
+  const cup = createKnockout("ABCD").withdraw("D").play("B 1-0 C").withdraw("A");
+  expect([cup.getMatch("A D").outcome, cup.getMatch("A B").outcome]).toEqual([
+    "away_absent",
+    "home_absent",
+  ]);
+});
+
+test("the format locks once a team has withdrawn, even before its walkover", () => {
+  expect(() =>
+    createKnockout("ABC").withdraw("A").run("updateChampionship", { format: "round_robin" }),
+  ).toThrow("competition_started");
+});
+
 test("a slot that withdrawals leave empty is a walkover", () => {
   const cup = createGroups(["AB", "CD"]).withdraw("B").play("C 1-0 D");
   expect([cup.formatBracketRound(0), cup.formatBracketRound(1)]).toEqual([
