@@ -1,8 +1,8 @@
 import { canViewChampionship, requireViewer } from "@copaviva/core/access";
 import { getChampionshipCard } from "@copaviva/core/championship";
 import type { ChampionshipCard, OrganizerView } from "@copaviva/core/contract";
-import { isListed, selectNearby } from "@copaviva/core/discovery";
-import { normalizeText } from "@copaviva/core/lib";
+import { isListed, listSearchWords, selectNearby } from "@copaviva/core/discovery";
+
 import { DomainError } from "@copaviva/core/messages";
 import type { ChampionshipState, FollowTarget, Modality } from "@copaviva/core/model";
 import type { MemoryRequest, MemoryStorage } from "./MemoryStorage";
@@ -61,9 +61,12 @@ export function createDiscoveryHandlers(
     },
 
     searchChampionships({ query, modality }, request) {
-      const words = normalizeText(query).split(" ");
+      const words = listSearchWords(query);
+      if (words.length === 0) return { items: [] };
       const states = listOpenStates(modality).filter(({ championship }) =>
-        words.every((word) => normalizeText(championship.name).includes(word)),
+        words.every((word) =>
+          listSearchWords(championship.name).some((nameWord) => nameWord.startsWith(word)),
+        ),
       );
       return { items: states.map((state) => toCard(state, request)) };
     },

@@ -58,7 +58,7 @@ CREATE TABLE "championships" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"name" text NOT NULL,
-	"search_name" text NOT NULL,
+	"search_words" text[] NOT NULL,
 	"modality" text NOT NULL,
 	"city" text NOT NULL,
 	"lat" double precision NOT NULL,
@@ -89,6 +89,14 @@ CREATE TABLE "championships" (
 	"version" integer NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "championships_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "change_log" (
+	"championship_id" uuid NOT NULL,
+	"slot" integer NOT NULL,
+	"version" integer NOT NULL,
+	"row_ids" jsonb NOT NULL,
+	CONSTRAINT "change_log_championship_id_slot_pk" PRIMARY KEY("championship_id","slot")
 );
 --> statement-breakpoint
 CREATE TABLE "links" (
@@ -261,6 +269,7 @@ ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_session_token_hash_session
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_championship_id_championships_id_fk" FOREIGN KEY ("championship_id") REFERENCES "public"."championships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "championships" ADD CONSTRAINT "championships_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_log" ADD CONSTRAINT "change_log_championship_id_championships_id_fk" FOREIGN KEY ("championship_id") REFERENCES "public"."championships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "links" ADD CONSTRAINT "links_championship_id_championships_id_fk" FOREIGN KEY ("championship_id") REFERENCES "public"."championships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderators" ADD CONSTRAINT "moderators_championship_id_championships_id_fk" FOREIGN KEY ("championship_id") REFERENCES "public"."championships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "participants" ADD CONSTRAINT "participants_championship_id_championships_id_fk" FOREIGN KEY ("championship_id") REFERENCES "public"."championships"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -287,7 +296,7 @@ CREATE INDEX "push_tokens_session_token_hash_index" ON "push_tokens" USING btree
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "announcements_championship_id_index" ON "announcements" USING btree ("championship_id");--> statement-breakpoint
 CREATE INDEX "championships_owner_id_index" ON "championships" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "championships_created_at_index" ON "championships" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "championships_search_index" ON "championships" USING gin (array_to_tsvector("search_words"));--> statement-breakpoint
 CREATE INDEX "championships_position_index" ON "championships" USING gist (point("lng", "lat")) WHERE "championships"."registration" = 'open';--> statement-breakpoint
 CREATE INDEX "links_championship_id_index" ON "links" USING btree ("championship_id");--> statement-breakpoint
 CREATE INDEX "moderators_championship_id_index" ON "moderators" USING btree ("championship_id");--> statement-breakpoint

@@ -173,12 +173,14 @@ describe.each([
     ).toEqual(["East", "West"]);
   });
 
-  test("search ignores accents and treats % as text", async () => {
+  test("search matches the starts of words, ignoring accents and punctuation", async () => {
     const owner = await createAccount(backend, "Olivia");
     for (const name of ["Taça 100% Várzea", "Taça 100 Anos"])
       await createPublishedChampionship(owner, { name, registration: "open", teams: [] });
     expect(
-      (await visitor.searchChampionships({ query: "TACA 100%" })).items.map(({ name }) => name),
+      (await visitor.searchChampionships({ query: "varz' & TACA:*\\" })).items.map(
+        ({ name }) => name,
+      ),
     ).toEqual(["Taça 100% Várzea"]);
   });
 

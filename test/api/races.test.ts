@@ -1,3 +1,4 @@
+import type { ApiClient } from "@copaviva/core/contract";
 import { listTeamIds } from "@copaviva/core/model";
 import { createJpeg, toUpload } from "../../dev/harness/images";
 import { createAccount, createClient, type Account } from "../../dev/scenarios/accounts";
@@ -170,6 +171,27 @@ test("a read on one process is never stale after a write on the other", async ()
     expect((await reader.getStandings({ championshipId })).groups[0].rows[0].goalsFor).toBe(goals);
   }
 });
+
+test.each([3, 40])(
+  "a process that missed %i writes of several kinds catches up exactly",
+  async (writeCount) => {
+    const { championshipId, teams, owner } = await createCaptainedChampionship(cluster.first, {
+      teams: createNames(4),
+    });
+    const readViews = (client: ApiClient) =>
+      Promise.all(
+        (["getChampionship", "listTeams", "listMatches", "listPlayers"] as const).map((name) =>
+          client[name]({ championshipId }),
+        ),
+      );
+    await readViews(viaSecond(owner));
+    await owner.removeTeam({ teamId: teams[1].id });
+    await owner.renameTeam({ teamId: teams[0].id, name: "Renamed" });
+    for (const name of createNames(writeCount - 2))
+      await owner.addPlayer({ teamId: teams[2].id, name });
+    expect(await readViews(viaSecond(owner))).toEqual(await readViews(owner));
+  },
+);
 
 test("a deleted championship's id does not bring its cached data back", async () => {
   const { championshipId, owner } = await createCaptainedChampionship(cluster.first);

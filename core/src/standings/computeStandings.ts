@@ -7,7 +7,7 @@ import {
   rankWithinGroup,
   type RankingContext,
 } from "./ranking";
-import { computeMatchPoints, computeTeamTotals } from "./teamTotals";
+import { computePoints, computeTeamTotals, tallyMatches } from "./teamTotals";
 
 /** A team that withdraws after reaching the bracket keeps the position that took it there. */
 function canQualify(team: Team): boolean {
@@ -19,14 +19,15 @@ function createRow(state: ChampionshipState, team: Team, context: RankingContext
   const adjustedPoints = sumBy(state.adjustments, ({ teamId, points }) =>
     teamId === team.id ? points : 0,
   );
+  const tally = tallyMatches(team.id, matches);
   return {
-    ...computeTeamTotals(team.id, matches),
     teamName: team.name,
-    points: computeMatchPoints(team.id, matches, state.championship) + adjustedPoints,
+    points: computePoints(tally, state.championship) + adjustedPoints,
     position: 0,
     decidedBy: null,
     qualifies: false,
     isWithdrawn: team.withdrawal !== null,
+    ...computeTeamTotals(team.id, matches, tally),
   };
 }
 

@@ -5,13 +5,12 @@ import {
   getTeamId,
   isBracketStage,
   isCounted,
-  listTeamIds,
   type Championship,
   type ChampionshipState,
   type Match,
   type TieBreaker,
 } from "../model";
-import { computeMatchPoints, computeTeamTotals, groupMatchesByTeam } from "./teamTotals";
+import { computePoints, groupMatchesByTeam, tallyMatches } from "./teamTotals";
 
 export type RankingContext = {
   championship: Championship;
@@ -87,16 +86,16 @@ function getCriterionValue(
 
 function partitionByHeadToHead(rows: TableRow[], context: RankingContext): TableRow[][] {
   if (rows.length === 1) return [rows];
-  const teamIds = new Set(rows.map((row) => row.teamId));
+  const teamIds = new Set<string | null>(rows.map((row) => row.teamId));
   const partitions = partitionByRank(rows, ({ teamId }) => {
-    const matches = (context.matchesByTeam.get(teamId) ?? []).filter((match) =>
-      listTeamIds(match).every((id) => teamIds.has(id)),
+    const matches = (context.matchesByTeam.get(teamId) ?? []).filter(
+      (match) => teamIds.has(match.homeTeamId) && teamIds.has(match.awayTeamId),
     );
-    const totals = computeTeamTotals(teamId, matches);
+    const tally = tallyMatches(teamId, matches);
     return [
-      computeMatchPoints(teamId, matches, context.championship),
-      totals.goalDifference,
-      totals.goalsFor,
+      computePoints(tally, context.championship),
+      tally.goalsFor - tally.goalsAgainst,
+      tally.goalsFor,
     ];
   });
   // A smaller set that is still level gets a table of its own.
@@ -123,8 +122,9 @@ function applyCriteria<Criterion extends TieBreaker>(
   criteria: Criterion[],
   partition: (rows: TableRow[], criterion: Criterion) => TableRow[][],
 ): TableRow[] {
+  if (rows.length === 1) return rows;
   const [criterion, ...remainingCriteria] = criteria;
-  if (!criterion || rows.length === 1) {
+  if (!criterion) {
     // Several rows remain only if their lot hashes collide.
     const sortedRows = [...rows].sort((left, right) => compareText(left.teamId, right.teamId));
     return sortedRows.map((row, index) => ({ ...row, decidedBy: index > 0 ? "draw_lot" : null }));
@@ -145,8 +145,9 @@ export function rankWithinGroup(rows: TableRow[], context: RankingContext): Tabl
 
 /** Ranks teams that hold the same position in different groups, on figures per match. */
 export function rankAcrossGroups(rows: TableRow[], context: RankingContext): TableRow[] {
+  const unrankedRows = rows.map((row) => ({ ...row, decidedBy: null }));
   return applyCriteria(
-    rows,
+    unrankedRows,
     listCriteria(context.championship).filter(isScalar),
     (levelRows, criterion) =>
       partitionByRank(levelRows, (row) => {

@@ -27,23 +27,40 @@ export function getOwnSide(match: Match, teamId: string): Side {
   return match.homeTeamId === teamId ? "home" : "away";
 }
 
+type Tally = Record<"won" | "drawn" | "lost" | "absences" | "goalsFor" | "goalsAgainst", number>;
+
 /** `matches` are the team's counted matches. */
-export function computeTeamTotals(teamId: string, matches: readonly Match[]): TeamTotals {
-  const counts = { win: 0, draw: 0, loss: 0 };
-  let goalsFor = 0;
-  let goalsAgainst = 0;
+export function tallyMatches(teamId: string, matches: readonly Match[]): Tally {
+  const tally = { won: 0, drawn: 0, lost: 0, absences: 0, goalsFor: 0, goalsAgainst: 0 };
   for (const match of matches) {
     const side = getOwnSide(match, teamId);
-    counts[getResult(match, side)] += 1;
-    goalsFor += getSideScore(match, side);
-    goalsAgainst += getSideScore(match, getOppositeSide(side));
+    const result = getResult(match, side);
+    if (result === "win") tally.won += 1;
+    else if (result === "draw") tally.drawn += 1;
+    else tally.lost += 1;
+    if (isAbsent(match, side)) tally.absences += 1;
+    tally.goalsFor += getSideScore(match, side);
+    tally.goalsAgainst += getSideScore(match, getOppositeSide(side));
   }
+  return tally;
+}
+
+/** An absent team earns nothing, whatever a loss is worth. */
+export function computePoints({ won, drawn, lost, absences }: Tally, rules: Championship): number {
+  return won * rules.pointsWin + drawn * rules.pointsDraw + (lost - absences) * rules.pointsLoss;
+}
+
+export function computeTeamTotals(
+  teamId: string,
+  matches: readonly Match[],
+  { won, drawn, lost, goalsFor, goalsAgainst }: Tally = tallyMatches(teamId, matches),
+): TeamTotals {
   return {
     teamId,
     played: matches.length,
-    won: counts.win,
-    drawn: counts.draw,
-    lost: counts.loss,
+    won,
+    drawn,
+    lost,
     goalsFor,
     goalsAgainst,
     goalDifference: goalsFor - goalsAgainst,
@@ -51,19 +68,4 @@ export function computeTeamTotals(teamId: string, matches: readonly Match[]): Te
       .slice(-FORM_LENGTH)
       .map((match) => getResult(match, getOwnSide(match, teamId))),
   };
-}
-
-/** An absent team earns nothing, whatever a loss is worth. */
-export function computeMatchPoints(
-  teamId: string,
-  matches: readonly Match[],
-  rules: Championship,
-): number {
-  const pointsByResult = { win: rules.pointsWin, draw: rules.pointsDraw, loss: rules.pointsLoss };
-  let points = 0;
-  for (const match of matches) {
-    const side = getOwnSide(match, teamId);
-    if (!isAbsent(match, side)) points += pointsByResult[getResult(match, side)];
-  }
-  return points;
 }

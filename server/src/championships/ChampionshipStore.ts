@@ -18,7 +18,7 @@ import {
   type Transaction,
 } from "../database";
 import { COLLECTION_NAMES, COLLECTION_TABLES } from "./collectionTables";
-import { loadStates } from "./loadStates";
+import { loadStates, refreshState } from "./loadStates";
 import { saveEffects } from "./saveEffects";
 import { saveState } from "./saveState";
 
@@ -109,7 +109,10 @@ export class ChampionshipStore {
       .prepare(`lock_by_${scope.source}`)
       .execute();
     const state =
-      head && (this.getCachedState(head) ?? (await loadStates(transaction, [head.id]))[0]);
+      head &&
+      (this.getCachedState(head) ??
+        (await this.refreshCachedState(transaction, head.id)) ??
+        (await loadStates(transaction, [head.id]))[0]);
     if (!state) throw createScopeError(scope);
     return { state, benefits: getBenefits(head, new Date().toISOString()) };
   }
@@ -148,11 +151,31 @@ export class ChampionshipStore {
     if (!this.getCachedState(state.championship)) this.cache.set(state.championship.id, state);
   }
 
+  private async refreshCachedState(
+    transaction: Transaction,
+    id: string,
+  ): Promise<ChampionshipState | undefined> {
+    const outdated = this.cache.get(id);
+    return outdated && refreshState(transaction, outdated);
+  }
+
+  private async loadLatest(id: string): Promise<ChampionshipState | undefined> {
+    const refreshed =
+      this.cache.has(id) &&
+      (await runTransaction(
+        this.database,
+        (transaction) => this.refreshCachedState(transaction, id),
+        "repeatable read",
+      ));
+    return refreshed || this.loadState(id);
+  }
+
   /** Readers that miss the cache for the same version share one load. */
   private async loadOnce({ id, version }: Head): Promise<ChampionshipState | undefined> {
     const key = `${id} ${version}`;
     const load =
-      this.pendingLoads.get(key) ?? this.loadState(id).finally(() => this.pendingLoads.delete(key));
+      this.pendingLoads.get(key) ??
+      this.loadLatest(id).finally(() => this.pendingLoads.delete(key));
     this.pendingLoads.set(key, load);
     const state = await load;
     if (state) this.cacheState(state);

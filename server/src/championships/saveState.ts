@@ -1,4 +1,4 @@
-import { normalizeText } from "@copaviva/core/lib";
+import { listSearchWords } from "@copaviva/core/discovery";
 import {
   diffRows,
   EMPTY_COLLECTIONS,
@@ -16,10 +16,8 @@ import {
   type Transaction,
 } from "../database";
 import { enqueueJobs } from "../jobs";
+import { recordChange, VERSION_CHANNEL, type ChangedRowIds } from "./changeLog";
 import { COLLECTION_NAMES, COLLECTION_TABLES } from "./collectionTables";
-
-/** Its payload is "<championship id> <version>". */
-export const VERSION_CHANNEL = "championship_version";
 
 const championshipWriter = createBulkWriter(championships);
 const collectionWriters = COLLECTION_NAMES.map((name) => ({
@@ -28,22 +26,15 @@ const collectionWriters = COLLECTION_NAMES.map((name) => ({
 }));
 
 function toChampionshipRow(championship: Championship): typeof championships.$inferSelect {
-  return { ...championship, searchName: normalizeText(championship.name) };
-}
-
-async function notifyVersion(transaction: Transaction, id: string, version: number): Promise<void> {
-  await transaction.$client.query({
-    name: "notify_version",
-    text: "select pg_notify($1, $2)",
-    values: [VERSION_CHANNEL, `${id} ${version}`],
-  });
+  return { ...championship, searchWords: listSearchWords(championship.name) };
 }
 
 async function saveCollections(
   transaction: Transaction,
   before: ChampionshipState,
   after: ChampionshipState,
-): Promise<void> {
+): Promise<ChangedRowIds> {
+  const changedRowIds: ChangedRowIds = {};
   const newParticipantIds = Object.keys(after.participantNames).filter(
     (userId) => !(userId in before.participantNames),
   );
@@ -60,7 +51,12 @@ async function saveCollections(
     await writer.delete(transaction, changes.deletedIds);
     await writer.update(transaction, changes.updated);
     await writer.insert(transaction, changes.inserted);
+    changedRowIds[name] = [
+      ...changes.deletedIds,
+      ...[...changes.updated, ...changes.inserted].map((row) => row.id),
+    ];
   }
+  return changedRowIds;
 }
 
 export async function insertState(
@@ -82,12 +78,15 @@ export async function saveState(
   after: ChampionshipState,
 ): Promise<void> {
   await championshipWriter.update(transaction, [toChampionshipRow(after.championship)]);
-  await saveCollections(transaction, before, after);
+  await recordChange(
+    transaction,
+    after.championship,
+    await saveCollections(transaction, before, after),
+  );
   const usedPaths = new Set(listMediaPaths(after));
   const paths = listMediaPaths(before).filter((path) => !usedPaths.has(path));
   if (paths.length > 0)
     await enqueueJobs(transaction, [{ task: "deleteMedia", payload: { paths } }]);
-  await notifyVersion(transaction, after.championship.id, after.championship.version);
 }
 
 /** Invalidates cached states after a change that lives outside their rows. */
@@ -114,5 +113,5 @@ export async function deleteState(
     .delete(follows)
     .where(and(eq(follows.targetType, "championship"), eq(follows.targetId, id)));
   await enqueueJobs(transaction, [{ task: "deleteMedia", payload: { paths: [id] } }]);
-  await notifyVersion(transaction, id, version + 1);
+  await transaction.execute(sql`select pg_notify(${VERSION_CHANNEL}, ${`${id} ${version + 1}`})`);
 }

@@ -1,6 +1,6 @@
 import type { ParsedInput } from "@copaviva/core/contract";
-import { listBoundingBoxes, selectNearby } from "@copaviva/core/discovery";
-import { indexById, normalizeText } from "@copaviva/core/lib";
+import { listBoundingBoxes, listSearchWords, selectNearby } from "@copaviva/core/discovery";
+import { indexById } from "@copaviva/core/lib";
 import { LIMITS } from "@copaviva/core/model";
 import { and, eq, inArray, or, sql } from "drizzle-orm";
 import { championships, type Database } from "../database";
@@ -60,14 +60,16 @@ export function createDiscoveryHandlers({
     },
 
     async searchChampionships({ query, modality }, context) {
-      const wordConditions = normalizeText(query)
-        .split(" ")
-        .map((word) => sql`strpos(${championships.searchName}, ${word}) > 0`);
+      // Search words contain no punctuation, so they cannot break out of the quotes.
+      const prefixQuery = listSearchWords(query)
+        .map((word) => `'${word}':*`)
+        .join(" & ");
+      const matchesName = sql`array_to_tsvector(${championships.searchWords}) @@ ${prefixQuery}::tsquery`;
       return {
         items: await listCards(
           database,
           context,
-          and(IS_LISTED, modality && eq(championships.modality, modality), ...wordConditions),
+          and(IS_LISTED, modality && eq(championships.modality, modality), matchesName),
           LIMITS.searchResults,
         ),
       };

@@ -1,5 +1,6 @@
 import type {
   ChampionshipStatus,
+  CollectionName,
   Format,
   FormField,
   LinkKind,
@@ -32,7 +33,7 @@ export const championships = pgTable(
       .notNull()
       .references(() => users.id),
     name: text("name").notNull(),
-    searchName: text("search_name").notNull(),
+    searchWords: text("search_words").array().notNull(),
     modality: text("modality").$type<Modality>().notNull(),
     city: text("city").notNull(),
     lat: doublePrecision("lat").notNull(),
@@ -65,7 +66,7 @@ export const championships = pgTable(
   },
   (table) => [
     index().on(table.ownerId),
-    index().on(table.createdAt),
+    index("championships_search_index").using("gin", sql`array_to_tsvector(${table.searchWords})`),
     index("championships_position_index")
       .using("gist", sql`point(${table.lng}, ${table.lat})`)
       .where(sql`${table.registration} = 'open'`),
@@ -99,6 +100,18 @@ export const participants = pgTable(
     primaryKey({ columns: [table.championshipId, table.userId] }),
     index().on(table.userId),
   ],
+);
+
+/** A ring buffer of the rows that each championship's latest versions touched. */
+export const changeLog = pgTable(
+  "change_log",
+  {
+    championshipId: childColumns.championshipId,
+    slot: integer("slot").notNull(),
+    version: integer("version").notNull(),
+    rowIds: jsonb("row_ids").$type<Partial<Record<CollectionName, string[]>>>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.championshipId, table.slot] })],
 );
 
 export const moderators = pgTable(
