@@ -82,6 +82,8 @@ module.exports = defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
+  // Playwright requires a fixture's first parameter to be an object pattern.
+  { files: ["e2e/**"], rules: { "no-empty-pattern": "off" } },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.{ts,tsx}"],

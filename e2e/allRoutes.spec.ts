@@ -1,69 +1,7 @@
-import { readdirSync } from "node:fs";
 import { AxeBuilder } from "@axe-core/playwright";
 import { createJpeg, toUpload } from "../dev/harness/images";
-import { createAccount } from "../dev/scenarios/accounts";
-import { seedDemoData } from "../dev/scenarios/demoData";
-import { expect, test, type Server } from "./support/fixtures";
-
-const ROUTE_PATTERNS = readdirSync("app", { recursive: true, encoding: "utf8" })
-  .filter((file) => file.endsWith(".tsx") && !file.endsWith("_layout.tsx"))
-  .map((file) => `/${file.replace(/\(tabs\)\/|\.tsx$/g, "").replace(/\/?index$/, "")}`)
-  .sort();
-
-const SIGNED_OUT_PATHS = ["/intro", "/sign-in"];
-
-async function preparePaths(server: Server) {
-  const createEmail = () => `${crypto.randomUUID()}@copaviva.test`;
-  const organizer = await seedDemoData(server, {
-    organizer: createEmail(),
-    firstCaptain: createEmail(),
-    secondCaptain: createEmail(),
-  });
-  const [league, cup, knockout] = (await organizer.listMyChampionships({})).items;
-  const championshipId = league.id;
-  const match = (await organizer.listMatches({ championshipId })).items.find(
-    ({ status }) => status === "disputed",
-  )!;
-  const draft = await organizer.copyChampionship({
-    championshipId: cup.id,
-    name: "Copa Paulistana 2028",
-  });
-  const [truco] = (await organizer.searchChampionships({ query: "truco" })).items;
-  await organizer.publishChampionship({ championshipId: draft.id });
-  await (
-    await createAccount(server, "Carla Captain")
-  ).registerTeam({ championshipId: draft.id, name: "Sociedade Esportiva Jabaquara" });
-  const params: Record<string, string> = {
-    championshipId,
-    matchId: match.id,
-    teamId: match.homeTeamId!,
-    organizerId: organizer.user.id,
-    inviteCode: draft.inviteCode!,
-    playerId: (await organizer.getStats({ championshipId })).topScorers[0].playerId,
-    photoId: (await organizer.uploadPhoto({ championshipId, file: toUpload(await createJpeg()) }))
-      .id,
-    linkId: (await organizer.createCaptainLink({ teamId: match.homeTeamId! })).id,
-  };
-  const extraStates = [
-    ...["schedule", "stats", "board", "gallery"].map(
-      (tab) => `/championship/${championshipId}?tab=${tab}`,
-    ),
-    `/championship/${championshipId}/match/${match.id}/report?mode=ruling`,
-    `/championship/${cup.id}`,
-    `/championship/${cup.id}?tab=bracket`,
-    `/championship/${knockout.id}`,
-    `/championship/${truco.id}`,
-    `/championship/${truco.id}/register`,
-    ...["admin", "admin/teams", "admin/draw"].map((page) => `/championship/${draft.id}/${page}`),
-  ];
-  return {
-    organizer,
-    paths: [
-      ...ROUTE_PATTERNS.map((pattern) => pattern.replace(/\[(\w+)\]/g, (_, name) => params[name])),
-      ...extraStates,
-    ],
-  };
-}
+import { prepareAppPaths, SIGNED_OUT_PATHS } from "../test/support/appPaths";
+import { expect, test } from "./support/fixtures";
 
 for (const { locale, width } of [
   { locale: "pt-BR", width: 360 },
@@ -74,7 +12,7 @@ for (const { locale, width } of [
     server,
   }, testInfo) => {
     test.setTimeout(420_000);
-    const { organizer, paths } = await preparePaths(server);
+    const { organizer, paths } = await prepareAppPaths(server, toUpload(await createJpeg()));
     const options = {
       locale,
       viewport: { width, height: 780 },

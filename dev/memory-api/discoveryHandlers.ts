@@ -2,7 +2,6 @@ import { canViewChampionship, requireViewer } from "@copaviva/core/access";
 import { getChampionshipCard } from "@copaviva/core/championship";
 import type { ChampionshipCard, OrganizerView } from "@copaviva/core/contract";
 import { isListed, listSearchWords, selectNearby } from "@copaviva/core/discovery";
-
 import { DomainError } from "@copaviva/core/messages";
 import type { ChampionshipState, FollowTarget, Modality } from "@copaviva/core/model";
 import type { MemoryRequest, MemoryStorage } from "./MemoryStorage";

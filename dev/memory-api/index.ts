@@ -10,6 +10,7 @@ import {
   type RouteOutput,
   type UploadFile,
 } from "@copaviva/core/contract";
+import { requireDefined } from "@copaviva/core/lib";
 import { DomainError } from "@copaviva/core/messages";
 import { LIMITS, type StoredImage } from "@copaviva/core/model";
 import {
@@ -24,7 +25,6 @@ import {
   type HostRouteName,
   type RouteSession,
 } from "@copaviva/core/operations";
-import { requireDefined } from "@copaviva/core/lib";
 import { createId } from "../createId";
 import { localPurchaseVerifier } from "../stand-ins/purchases";
 import { createAccountHandlers } from "./accountHandlers";

@@ -96,13 +96,7 @@ export function listPages(template: ArtworkTemplate, source: PageSource): Select
       return numberPages(
         t("championship.bracket"),
         splitBracket(bracket.rounds),
-        (canvas, rounds) => (
-          <BracketTemplate
-            canvas={canvas}
-            rounds={rounds}
-            championTeamId={bracket.championTeamId}
-          />
-        ),
+        (canvas, rounds) => <BracketTemplate canvas={canvas} {...bracket} rounds={rounds} />,
       );
   }
 }

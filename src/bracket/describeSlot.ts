@@ -1,8 +1,8 @@
 import type { BracketNode, ChampionshipView, TeamSummary } from "@copaviva/core/contract";
 import { TERMS } from "@copaviva/core/messages";
-import { findWinningSide, getShootoutScore, type Language, type Side } from "@copaviva/core/model";
-import type { TFunction } from "i18next";
+import { findWinningSide, getShootoutScore, type Side } from "@copaviva/core/model";
 import { findTeam } from "@/championship";
+import type { Translator } from "@/i18n";
 
 type SlotDescription = {
   team: TeamSummary | undefined;
@@ -16,7 +16,7 @@ export function describeSlot(
   championship: ChampionshipView,
   node: BracketNode,
   side: Side,
-  { t, language }: { t: TFunction; language: Language },
+  { t, language }: Translator,
 ): SlotDescription {
   const { match, [side]: slot } = node;
   if (slot.type !== "team") {

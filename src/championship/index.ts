@@ -9,3 +9,4 @@ export * from "./context";
 export * from "./hooks";
 export * from "./roster";
 export * from "./routes";
+export { usePagePrefetch } from "./synchronization";

@@ -1,4 +1,4 @@
-import type { ChampionshipView } from "@copaviva/core/contract";
+import type { ChampionshipCard, ChampionshipView } from "@copaviva/core/contract";
 import { findTeamSide } from "@copaviva/core/model";
 import type { SharedViewName } from "@copaviva/core/operations";
 import { useIsFocused } from "@react-navigation/native";
@@ -71,6 +71,22 @@ function refreshToVersion(championshipId: string, version: number): void {
   if (refreshedVersions.get(championshipId) === version) return;
   refreshedVersions.set(championshipId, version);
   void refreshQueries(championshipId);
+}
+
+/** Returns a function that loads a championship and its first tab together, not one after the other. */
+export function usePagePrefetch(): (championship: ChampionshipCard) => void {
+  const { api } = useServices();
+  const ownerId = useOwnerId();
+  return ({ id: championshipId, format }) => {
+    for (const name of [
+      "getChampionship",
+      format === "knockout" ? "getBracket" : "getStandings",
+    ] as const) {
+      void queryClient.prefetchQuery(
+        createQueryOptions({ api, ownerId, scope: championshipId }, name, { championshipId }),
+      );
+    }
+  };
 }
 
 /** Stores every tab's data, and the history of the viewer's own open matches, for offline use. */

@@ -13,7 +13,7 @@ function toSearchKey(text: string): string {
   return normalizeText(text.replace(/[-,/_()]/g, " "));
 }
 
-export async function loadCityList(): Promise<CityList> {
+async function loadCityList(): Promise<CityList> {
   const { cities, timeZones } = (await import("@/assets/cities.json")).default;
   return {
     cities: cities.map((entry) => {

@@ -1,2 +1,3 @@
+export * from "./I18nProvider";
 export * from "./instance";
 export * from "./language";

@@ -1,8 +1,6 @@
 import { describeIssue, selectLanguage } from "@copaviva/core/messages";
 import type { Language } from "@copaviva/core/model";
 import { getCalendars } from "expo-localization";
-import type { TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { i18n } from "./instance";
 
@@ -13,11 +11,6 @@ export function getLanguage(): Language {
 /** For times that belong to the user. A championship's times use its own zone. */
 export function getDeviceTimeZone(): string {
   return getCalendars()[0].timeZone ?? "UTC";
-}
-
-export function useI18n(): { t: TFunction; language: Language } {
-  const translation = useTranslation();
-  return { t: translation.t, language: selectLanguage([translation.i18n.language]) };
 }
 
 /** Options for zodResolver that word a form's errors as the server does. */

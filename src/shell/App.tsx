@@ -7,7 +7,6 @@ import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, useState, type ComponentProps, type ReactElement } from "react";
 import { Platform } from "react-native";
-import { KeyboardProvider } from "@/lib/keyboard";
 import {
   monitorConnection,
   queryClient,
@@ -16,7 +15,8 @@ import {
   type Services,
 } from "@/api";
 import { ICON_FONT } from "@/components/ui";
-import { i18n } from "@/i18n";
+import { i18n, I18nProvider } from "@/i18n";
+import { KeyboardProvider } from "@/lib/keyboard";
 import { restorePreferences, usePreferences } from "@/lib/preferences";
 import { FONT_FILES, Surface } from "@/theme";
 
@@ -54,7 +54,9 @@ export function App({ services, routes }: Props): ReactElement | null {
       <QueryClientProvider client={queryClient}>
         <KeyboardProvider>
           <Surface tone="dark" className="flex-1 bg-canvas">
-            <ExpoRoot context={routes} />
+            <I18nProvider>
+              <ExpoRoot context={routes} />
+            </I18nProvider>
           </Surface>
         </KeyboardProvider>
       </QueryClientProvider>

@@ -1,7 +1,7 @@
 import type { RankedPlayer, RankedTeam, StatsView } from "@copaviva/core/contract";
 import { getScoreTerm } from "@copaviva/core/messages";
-import { MODALITY_RULES, type Language, type Modality } from "@copaviva/core/model";
-import type { TFunction } from "i18next";
+import { MODALITY_RULES, type Modality } from "@copaviva/core/model";
+import type { Translator } from "@/i18n";
 
 export type RankingEntry = Pick<RankedPlayer, "rank" | "teamId"> &
   Partial<Pick<RankedPlayer, "playerId" | "name">> & { figure: string | number; detail?: string };
@@ -12,7 +12,7 @@ type Ranking = { key: string; title: string; listEntries: () => RankingEntry[] }
 export function listRankings(
   stats: StatsView,
   modality: Modality,
-  { t, language }: { t: TFunction; language: Language },
+  { t, language }: Translator,
 ): Ranking[] {
   const { hasScorers, hasAssists, hasCards, hasGoalkeepers } = MODALITY_RULES[modality];
   const formatAverage = new Intl.NumberFormat(language, {

@@ -1,3 +1,5 @@
+// Imported ahead of its lazy load, which on a cold transform cache outlasts a query's timeout.
+import "@/wizard/components/TieBreakerList";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
@@ -10,7 +12,7 @@ import { backend, launchApp, navigateTo, pressButton } from "./launchApp";
 
 const unreachableApi = applyNetworkConditions(backend.api, { delayMs: 0, failureRate: 1 });
 
-async function createLeague() {
+async function setUpLeague() {
   const [owner, captain] = [
     await createAccount(backend, "Olivia"),
     await createAccount(backend, "Carlos"),
@@ -52,9 +54,9 @@ test("signing in keeps the token in the secure store alone", async () => {
 
 describe("after a cold start without a connection", () => {
   async function visitThenRestart(
-    beforeRestart: (league: Awaited<ReturnType<typeof createLeague>>) => Promise<void>,
+    beforeRestart: (league: Awaited<ReturnType<typeof setUpLeague>>) => Promise<void>,
   ) {
-    const league = await createLeague();
+    const league = await setUpLeague();
     await launchApp({ account: league.captain });
     await beforeRestart(league);
     await waitFor(async () =>
@@ -89,7 +91,7 @@ describe("after a cold start without a connection", () => {
 });
 
 test("the live stream stops in the background", async () => {
-  const { captain, path } = await createLeague();
+  const { captain, path } = await setUpLeague();
   const unsubscribe = jest.fn();
   const subscribe = jest.fn(() => unsubscribe);
   await launchApp({ account: captain, api: { ...backend.api, subscribe } });
@@ -108,7 +110,7 @@ test("the live stream stops in the background", async () => {
 });
 
 test("the inbox works when push permission is denied", async () => {
-  const { captain } = await createLeague();
+  const { captain } = await setUpLeague();
   await launchApp({
     account: captain,
     pushGateway: {
@@ -127,7 +129,7 @@ test.each([
   ["cancelled", async () => null],
   ["failed", () => Promise.reject(new Error("Declined"))],
 ])("a %s purchase leaves the plan free", async (_, outcome) => {
-  const { owner } = await createLeague();
+  const { owner } = await setUpLeague();
   const purchase = jest.fn(outcome);
   await launchApp({ account: owner, billing: { ...createLocalBilling(), purchase } });
   await navigateTo("/pro");
@@ -139,7 +141,7 @@ test.each([
 });
 
 test("an earlier purchase can be restored", async () => {
-  const { owner } = await createLeague();
+  const { owner } = await setUpLeague();
   const billing = createLocalBilling();
   await launchApp({
     account: owner,
@@ -154,7 +156,7 @@ test("an earlier purchase can be restored", async () => {
 });
 
 test("tie-breakers can be reordered without dragging", async () => {
-  const { owner, path } = await createLeague();
+  const { owner, path } = await setUpLeague();
   await launchApp({ account: owner });
   await navigateTo(`${path}/admin/settings`);
   fireEvent.press(await screen.findByRole("tab", { name: "Points" }));
@@ -165,7 +167,7 @@ test("tie-breakers can be reordered without dragging", async () => {
 });
 
 test("a confirmed action runs once its sheet has been dismissed", async () => {
-  const { owner } = await createLeague();
+  const { owner } = await setUpLeague();
   await launchApp({ account: owner });
   await navigateTo("/profile");
   await pressButton("Delete account");

@@ -21,14 +21,6 @@ jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/lib/module/mock"),
 );
 
-// FlashList renders nothing until it has measured itself.
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
-}));
-
 // jest-expo's mocks of these return nothing.
 jest.mock("expo-crypto", () => ({
   getRandomValues: jest.requireActual("node:crypto").randomFillSync,
@@ -46,4 +38,11 @@ jest.mock("expo-secure-store", () => {
 jest.mock("expo-linking", () => ({
   ...jest.requireActual("expo-linking"),
   createURL: (path: string) => `copaviva://${path}`,
+}));
+
+// On Android this library requires its native module as soon as it is imported.
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
 }));

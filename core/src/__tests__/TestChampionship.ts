@@ -157,15 +157,15 @@ export class TestChampionship {
   }
 }
 
-export function createLeague(teamNames: Iterable<string>, settings: Partial<Settings> = {}) {
+export function drawLeague(teamNames: Iterable<string>, settings: Partial<Settings> = {}) {
   return new TestChampionship(teamNames, settings).draw(teamNames);
 }
 
-export function createKnockout(seeds: Iterable<string>, settings: Partial<Settings> = {}) {
-  return createLeague(seeds, { format: "knockout", ...settings });
+export function drawKnockout(seeds: Iterable<string>, settings: Partial<Settings> = {}) {
+  return drawLeague(seeds, { format: "knockout", ...settings });
 }
 
-export function createGroups(groups: Iterable<string>[], settings: Partial<Settings> = {}) {
+export function drawGroups(groups: Iterable<string>[], settings: Partial<Settings> = {}) {
   return new TestChampionship(
     groups.flatMap((names) => [...names]),
     { format: "groups_knockout", groupCount: groups.length, advancePerGroup: 2, ...settings },

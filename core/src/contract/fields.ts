@@ -37,7 +37,7 @@ export const webAddressField = noteField
   .pipe(z.url({ protocol: /^https?$/, hostname: z.regexes.domain }));
 
 /** Codes are read aloud and retyped, so case, spaces and dashes do not matter. */
-export function normalizeCode(text: string): string {
+function normalizeCode(text: string): string {
   return text.replace(/[\s-]/g, "").toUpperCase();
 }
 

@@ -42,7 +42,7 @@ export const profileInput = z.object({
   emailReminders: z.boolean(),
 });
 
-export const formFieldInput = z
+const formFieldInput = z
   .object({
     id: idField.optional(),
     label: titleField,

@@ -1,6 +1,6 @@
 export type Coordinates = { lat: number; lng: number };
 
-export const EARTH_RADIUS_KM = 6371.0088;
+const EARTH_RADIUS_KM = 6371.0088;
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
 

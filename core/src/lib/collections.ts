@@ -40,7 +40,7 @@ export function requireDefined<Value>(value: Value | null | undefined, name: str
 }
 
 /** Lexicographic comparison of equal-length numeric keys, largest first. */
-export function compareKeysDescending(left: readonly number[], right: readonly number[]): number {
+function compareKeysDescending(left: readonly number[], right: readonly number[]): number {
   for (const [index, value] of left.entries()) {
     const difference = (right[index] ?? 0) - value;
     if (difference !== 0) return difference;

@@ -30,7 +30,7 @@ export function buildTeam(
 }
 
 /** Rejected teams hold neither their name nor their captain. */
-export function listActiveTeams(state: ChampionshipState): Team[] {
+function listActiveTeams(state: ChampionshipState): Team[] {
   return state.teams.filter((team) => team.status !== "rejected");
 }
 

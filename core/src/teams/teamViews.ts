@@ -1,5 +1,6 @@
 import { canViewTeamRequest, requireRow, requireTeamViewer } from "../access";
 import type { RouteOutput, TeamSummary, TeamView } from "../contract";
+import { DomainError } from "../messages";
 import {
   getLogoUrl,
   listRoster,
@@ -8,7 +9,6 @@ import {
   type Team,
   type ViewContext,
 } from "../model";
-import { DomainError } from "../messages";
 import { getPlayerDetail, narrowToTeam, toPlayerViews } from "../stats";
 
 export function toTeamSummary(

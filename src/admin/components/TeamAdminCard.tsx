@@ -83,7 +83,7 @@ export function TeamAdminCard({ team }: { team: TeamView }): ReactElement {
           </View>
         );
       })}
-      {viewer.canManage && !isApproved && <RequestButtons key={team.id} team={team} />}
+      {viewer.canManage && !isApproved && <RequestButtons team={team} />}
     </RowGroup>
   );
 }

@@ -110,11 +110,11 @@ export function ArtworkFrame({
           <FittedText
             text={championship.name.toUpperCase()}
             width={titleWidth}
-            height={26}
+            height={32}
             maxSize={16}
             color={theme.accent}
           />
-          <FittedText text={page.title.toUpperCase()} width={titleWidth} height={46} maxSize={36} />
+          <FittedText text={page.title.toUpperCase()} width={titleWidth} height={40} maxSize={32} />
         </View>
         <Crest subject={championship} size={HEADER_HEIGHT - 8} />
       </View>

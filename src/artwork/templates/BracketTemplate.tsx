@@ -10,11 +10,13 @@ import { useI18n } from "@/i18n";
 import { colors } from "@/theme";
 import type { Canvas } from "../layout";
 import { FittedText } from "./FittedText";
+import { MatchTemplate } from "./MatchTemplate";
 
 const CONNECTOR_WIDTH = 14;
 const HEADING_HEIGHT = 22;
 const CHAMPION_HEIGHT = 56;
 const LINE_PADDING = 18;
+const THIRD_PLACE_LINE_HEIGHT = 40;
 
 type NodeProps = { node: BracketNode; canvas: Canvas; width: number; lineHeight: number };
 
@@ -61,13 +63,14 @@ function NodeCard({ node, canvas, width, lineHeight }: NodeProps): ReactElement 
 export function BracketTemplate({
   canvas,
   rounds,
+  thirdPlace,
   championTeamId,
-}: { canvas: Canvas } & Pick<Bracket, "rounds" | "championTeamId">): ReactElement {
+}: { canvas: Canvas } & Bracket): ReactElement {
   const { language } = useI18n();
-  const champion = findTeam(
-    useChampionship(),
-    rounds.at(-1)?.stage === "final" ? championTeamId : null,
-  );
+  const finalMatch = rounds.find(({ stage }) => stage === "final")?.nodes[0]?.match;
+  const champion = findTeam(useChampionship(), finalMatch && championTeamId);
+  if (finalMatch && rounds.length === 1)
+    return <MatchTemplate canvas={canvas} match={finalMatch} />;
   const columnWidth = (canvas.width - (rounds.length - 1) * CONNECTOR_WIDTH) / rounds.length;
   const height = canvas.height - HEADING_HEIGHT - (champion ? CHAMPION_HEIGHT : 0);
   const lineHeight = Math.min(
@@ -99,6 +102,24 @@ export function BracketTemplate({
           <NodeCard node={node} canvas={canvas} width={columnWidth} lineHeight={lineHeight} />
         )}
       />
+      {finalMatch && thirdPlace && (
+        <View className="absolute right-0" style={{ bottom: (champion ? CHAMPION_HEIGHT : 0) + 8 }}>
+          <FittedText
+            isDimmed
+            text={STAGE_NAMES.third[language].toUpperCase()}
+            width={columnWidth}
+            height={HEADING_HEIGHT}
+            maxSize={12}
+            align="center"
+          />
+          <NodeCard
+            node={thirdPlace}
+            canvas={canvas}
+            width={columnWidth}
+            lineHeight={THIRD_PLACE_LINE_HEIGHT}
+          />
+        </View>
+      )}
       {champion && (
         <View
           className="flex-row items-center gap-3 rounded-2xl px-4"
@@ -109,7 +130,7 @@ export function BracketTemplate({
             text={`${TERMS.champion[language]}: ${champion.name}`.toUpperCase()}
             width={canvas.width - 80}
             height={CHAMPION_HEIGHT}
-            maxSize={22}
+            maxSize={19}
             color={colors.night[950]}
           />
         </View>

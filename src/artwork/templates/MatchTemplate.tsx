@@ -140,12 +140,12 @@ export function MatchTemplate({ canvas, match }: Props): ReactElement {
   function renderTeam(side: Side): ReactElement {
     const team = findTeam(championship, getTeamId(match, side));
     return (
-      <View className="items-center">
+      <View className="items-center gap-2">
         <Crest subject={team} size={CREST_SIZE} />
         <FittedText
           text={team?.name ?? TERMS.undecided[language]}
           width={TEAM_WIDTH}
-          height={90}
+          height={80}
           maxSize={23}
           align="center"
         />

@@ -8,6 +8,7 @@ import { Crest } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import type { Canvas } from "../layout";
 import { FittedText } from "./FittedText";
+import { MatchTemplate } from "./MatchTemplate";
 import { RowStack, type RowMetrics } from "./RowStack";
 
 const SCORE_WIDTH = 76;
@@ -31,8 +32,8 @@ function MatchLine({
     ? formatMatchSchedule(match, championship.timeZone, language)
     : formatScoreNote(match, championship.modality, language);
   const captionHeight = caption ? Math.min(22, metrics.height * 0.32) : 0;
-  const height = Math.min(76, metrics.height - captionHeight);
-  const crestSize = Math.min(48, height * 0.76);
+  const height = Math.min(76, metrics.height - Math.max(captionHeight, 6));
+  const crestSize = Math.min(48, metrics.height * 0.56);
   const nameWidth = (canvas.width - SCORE_WIDTH) / 2 - ROW_PADDING - CREST_GAP - crestSize;
 
   function renderTeam(side: Side): ReactElement {
@@ -93,6 +94,8 @@ export function RoundTemplate({
   canvas: Canvas;
   matches: MatchSummary[];
 }): ReactElement {
+  const [firstMatch, secondMatch] = matches;
+  if (firstMatch && !secondMatch) return <MatchTemplate canvas={canvas} match={firstMatch} />;
   return (
     <RowStack
       canvas={canvas}

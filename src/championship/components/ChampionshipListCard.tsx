@@ -7,8 +7,9 @@ import { View } from "react-native";
 import { AppText, Badge, Card, Crest, Icon } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { getAdminHref, getChampionshipHref } from "../routes";
+import { usePagePrefetch } from "../synchronization";
 
-export function ChampionshipStatusBadge({ status }: { status: ChampionshipStatus }): ReactElement {
+function ChampionshipStatusBadge({ status }: { status: ChampionshipStatus }): ReactElement {
   const { language } = useI18n();
   return (
     <Badge
@@ -33,10 +34,15 @@ type Props = { championship: ChampionshipCard; tags?: string[]; detail?: string 
 export function ChampionshipListCard({ championship, tags = [], detail }: Props): ReactElement {
   const { t, language } = useI18n();
   const { id, name, modality, city, status, teamCount, organizer } = championship;
+  const prefetchPage = usePagePrefetch();
+
+  function openChampionship(): void {
+    prefetchPage(championship);
+    router.push(status === "draft" ? getAdminHref(id) : getChampionshipHref(id));
+  }
+
   return (
-    <Card
-      onPress={() => router.push(status === "draft" ? getAdminHref(id) : getChampionshipHref(id))}
-    >
+    <Card onPress={openChampionship}>
       <View className="flex-row items-center gap-3">
         <Crest subject={championship} size={48} />
         <View className="flex-1">

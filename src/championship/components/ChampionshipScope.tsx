@@ -22,11 +22,11 @@ export function ChampionshipScope({ children }: Props): ReactElement {
   const { t } = useI18n();
   const isSignedIn = useIsSignedIn();
   const { championshipId } = useLocalSearchParams<{ championshipId: string }>();
-  // Always revalidated: the owner's plan can change without a new version.
+  // Revalidated often, because the owner's plan can change without a new version.
   const query = useApiQuery(
     "getChampionship",
     { championshipId },
-    { scope: championshipId, staleTime: 0 },
+    { scope: championshipId, staleTime: 5000 },
   );
   const championship = query.data;
 

@@ -10,8 +10,13 @@ type Props = {
   size?: number;
 };
 
+const TRAILING_YEAR = / \d{4}$/;
+
 function getInitials(name: string): string {
-  const words = name.split(" ").map((word) => [...word]);
+  const words = name
+    .replace(TRAILING_YEAR, "")
+    .split(" ")
+    .map((word) => [...word]);
   const [firstWord = []] = words;
   return (words.length > 1 ? [firstWord[0], words.at(-1)?.[0]] : firstWord.slice(0, 2))
     .join("")
@@ -27,7 +32,6 @@ export function Crest({ subject, size = 28 }: Props): ReactElement {
         aria-hidden
         accessibilityLabel=""
         source={subject.logoUrl}
-        recyclingKey={subject.logoUrl}
         contentFit="contain"
         style={{ ...shape, backgroundColor: colors.white }}
       />

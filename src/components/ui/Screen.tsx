@@ -1,9 +1,9 @@
 import type { Href } from "expo-router";
 import { createContext, use, useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
-import { KeyboardStickyView } from "@/lib/keyboard";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useI18n } from "@/i18n";
+import { KeyboardStickyView } from "@/lib/keyboard";
 import { goBack } from "@/lib/navigation";
 import { AppText } from "./AppText";
 import { FooterHeightContext } from "./FormBody";

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
 import { useState, type ReactElement, type ReactNode } from "react";
 import {
+  FlatList,
   RefreshControl,
   ScrollView,
   StyleSheet,
   View,
+  type FlatListProps,
   type RefreshControlProps,
 } from "react-native";
 import { refreshQueries } from "@/api";
@@ -47,13 +48,13 @@ function RowGap(): ReactElement {
   return <View className="h-3" />;
 }
 
-type ListProps<Item> = Omit<FlashListProps<Item>, "ListHeaderComponent" | "ListFooterComponent"> & {
+type ListProps<Item> = Omit<FlatListProps<Item>, "ListHeaderComponent" | "ListFooterComponent"> & {
   header?: ReactNode;
   footer?: ReactNode;
   hasGaps?: boolean;
 };
 
-/** ScrollBody for lists of any length: only the visible rows are rendered. */
+/** ScrollBody for lists of any length. It starts with about a screenful of cards or rows. */
 export function ListBody<Item>({
   header,
   footer,
@@ -61,11 +62,13 @@ export function ListBody<Item>({
   ...listProps
 }: ListProps<Item>): ReactElement {
   return (
-    <FlashList
+    <FlatList
+      initialNumToRender={hasGaps ? 6 : 10}
+      removeClippedSubviews={false}
+      windowSize={5}
       contentContainerStyle={bodyStyles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={useRefreshControl()}
       ItemSeparatorComponent={hasGaps ? RowGap : undefined}
       ListHeaderComponent={header ? <View className="gap-3 pb-3">{header}</View> : null}

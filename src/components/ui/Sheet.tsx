@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 import { Platform, Pressable, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "@/lib/keyboard";
 import Modal from "react-native-modal";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useI18n } from "@/i18n";
+import { KeyboardAvoidingView } from "@/lib/keyboard";
 import { Surface } from "@/theme";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -37,6 +37,7 @@ export function Sheet({ isOpen, title, onClose, onClosed, children }: Props): Re
       isVisible={isOpen}
       aria-label={content.title}
       style={styles.modal}
+      customBackdrop={<View className="flex-1 bg-black" />}
       onBackButtonPress={onClose}
       animationInTiming={ANIMATION_MS}
       animationOutTiming={ANIMATION_MS}

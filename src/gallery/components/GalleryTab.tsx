@@ -21,6 +21,7 @@ export function GalleryTab(): ReactElement {
         <ListBody
           data={items}
           numColumns={3}
+          initialNumToRender={5}
           hasGaps={false}
           keyExtractor={(photo) => photo.id}
           header={viewer.canManage && <PhotoUploader photoCount={items.length} />}
@@ -29,14 +30,9 @@ export function GalleryTab(): ReactElement {
               role="button"
               aria-label={t("gallery.position", { current: index + 1, total: items.length })}
               onPress={() => openPhoto(item.id)}
-              className="aspect-square p-0.5 active:opacity-70"
+              className="aspect-square w-1/3 p-0.5 active:opacity-70"
             >
-              <Image
-                accessibilityLabel=""
-                source={item.thumbnailUrl}
-                recyclingKey={item.id}
-                style={styles.thumbnail}
-              />
+              <Image accessibilityLabel="" source={item.thumbnailUrl} style={styles.thumbnail} />
             </Pressable>
           )}
           ListEmptyComponent={

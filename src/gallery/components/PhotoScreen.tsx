@@ -1,17 +1,9 @@
-import type { PhotoView } from "@copaviva/core/contract";
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useApiAction } from "@/api";
 import { useSignedInAction } from "@/auth";
 import { AbuseReportSheet, useChampionship, useChampionshipQuery } from "@/championship";
-import {
-  ActionMenu,
-  EmptyMessage,
-  IconButton,
-  QueryView,
-  requestConfirmation,
-  Screen,
-} from "@/components/ui";
+import { ActionMenu, EmptyMessage, QueryView, requestConfirmation, Screen } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { goBack } from "@/lib/navigation";
 import { PhotoPager } from "./PhotoPager";

@@ -2,10 +2,10 @@ import type { DashboardEntry } from "@copaviva/core/contract";
 import { formatRound, getScoreTerm } from "@copaviva/core/messages";
 import { MODALITY_RULES } from "@copaviva/core/model";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useEffect, useEffectEvent, type ReactElement } from "react";
 import { View } from "react-native";
 import { ACCOUNT_QUERY_OPTIONS, useApiQuery } from "@/api";
-import { BaseMatchCard, ChampionshipListCard, getMatchHref } from "@/championship";
+import { BaseMatchCard, ChampionshipListCard, getMatchHref, usePagePrefetch } from "@/championship";
 import {
   Button,
   EmptyMessage,
@@ -19,6 +19,9 @@ import {
 import { useI18n } from "@/i18n";
 import { InboxButton } from "@/notifications";
 import { TaskSection } from "./TaskSection";
+
+/** The first championships of the list are the likeliest to be opened next. */
+const PREFETCH_COUNT = 3;
 
 function NextMatchSection({ entries }: { entries: DashboardEntry[] }): ReactElement | null {
   const { t, language } = useI18n();
@@ -71,6 +74,11 @@ function EntryCard({ entry }: { entry: DashboardEntry }): ReactElement {
 export function MyChampionshipsScreen(): ReactElement {
   const { t } = useI18n();
   const query = useApiQuery("listMyChampionships", {}, ACCOUNT_QUERY_OPTIONS);
+  const prefetchPage = useEffectEvent(usePagePrefetch());
+  useEffect(
+    () => query.data?.items.slice(0, PREFETCH_COUNT).forEach((entry) => prefetchPage(entry)),
+    [query.data],
+  );
   const createAction = {
     label: t("home.create"),
     icon: "add",

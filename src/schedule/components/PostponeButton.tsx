@@ -1,5 +1,5 @@
-import { addDays, toLocalDateTime } from "@copaviva/core/lib";
 import { dateField } from "@copaviva/core/contract";
+import { addDays, toLocalDateTime } from "@copaviva/core/lib";
 import { findClashes, listPostponedMatches, type Round } from "@copaviva/core/schedule";
 import { useState, type ReactElement } from "react";
 import { useApiMutation } from "@/api";

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import {
-  createGroups,
-  createKnockout,
+  drawGroups,
+  drawKnockout,
   createNames,
   type TestChampionship,
 } from "../../__tests__/TestChampionship";
@@ -17,19 +17,19 @@ import { computeStandings } from "../../standings";
 
 describe("from groups to the bracket", () => {
   test("four groups cross in the fixed pattern, shown in advance", () => {
-    expect(createGroups(["AB", "CD", "EF", "GH"]).formatBracketRound()).toBe(
+    expect(drawGroups(["AB", "CD", "EF", "GH"]).formatBracketRound()).toBe(
       "1A-2B 1C-2D 1B-2A 1D-2C",
     );
   });
 
   test("other formats stay undecided until the last group match", () => {
-    expect(createGroups(["Aq", "Br", "Cs"]).play("A 3-0 q, B 2-0 r").formatBracketRound()).toBe(
+    expect(drawGroups(["Aq", "Br", "Cs"]).play("A 3-0 q, B 2-0 r").formatBracketRound()).toBe(
       "undecided-bye undecided-undecided undecided-bye undecided-undecided",
     );
   });
 
   test("three groups avoid pairing 1C with 2C", () => {
-    const cup = createGroups(
+    const cup = drawGroups(
       [
         ["1A", "2A"],
         ["1B", "2B"],
@@ -41,21 +41,19 @@ describe("from groups to the bracket", () => {
   });
 
   test("a single group is seeded by position", () => {
-    expect(createGroups(["ABCD"], { advancePerGroup: 3 }).formatBracketRound()).toBe(
-      "1A-bye 2A-3A",
-    );
+    expect(drawGroups(["ABCD"], { advancePerGroup: 3 }).formatBracketRound()).toBe("1A-bye 2A-3A");
   });
 });
 
 test("the losing semi-finalists meet for third place", () => {
   expect(
-    createKnockout("ABCD", { thirdPlace: true }).play("A 1-0 D, B 0-1 C").getMatch("B D").stage,
+    drawKnockout("ABCD", { thirdPlace: true }).play("A 1-0 D, B 0-1 C").getMatch("B D").stage,
   ).toBe("third");
 });
 
 test("a shootout decides who advances", () => {
   expect(
-    createKnockout("ABC")
+    drawKnockout("ABC")
       .play("B 2-2 C", { penaltiesHome: 3, penaltiesAway: 4 })
       .formatBracketRound(1),
   ).toBe("A-C");
@@ -64,7 +62,7 @@ test("a shootout decides who advances", () => {
 test("in brackets of 2 to 256 teams, favourites advance along nextMatchId to a final of seeds 1 and 2", () => {
   fc.assert(
     fc.property(fc.integer({ min: 2, max: 256 }), (teamCount) => {
-      const cup = createKnockout(createNames(teamCount));
+      const cup = drawKnockout(createNames(teamCount));
       expect(cup.state.matches).toHaveLength(teamCount - 1);
       for (const index of cup.state.matches.keys()) {
         const { nextMatchId, homeTeamId } = cup.submit(cup.state.matches[index], {
@@ -84,7 +82,7 @@ test("in brackets of 2 to 256 teams, favourites advance along nextMatchId to a f
 });
 
 describe("corrections", () => {
-  const createFinishedCup = () => createKnockout("CAB").play("A 2-1 B, A 1-0 C");
+  const createFinishedCup = () => drawKnockout("CAB").play("A 2-1 B, A 1-0 C");
 
   test("one that keeps the winner leaves the final alone", () => {
     expect(createFinishedCup().play("A 3-1 B").getMatch("A C").status).toBe("validated");
@@ -111,7 +109,7 @@ describe("corrections", () => {
   });
 
   test("an adjustment that changes who qualifies refills the bracket", () => {
-    const cup = createGroups(["AB", "CD"], { advancePerGroup: 1 }).play("A 1-0 B, C 1-0 D");
+    const cup = drawGroups(["AB", "CD"], { advancePerGroup: 1 }).play("A 1-0 B, C 1-0 D");
     cup.run("addAdjustment", {
       teamId: cup.getTeamId("A"),
       points: -4,
@@ -121,15 +119,13 @@ describe("corrections", () => {
   });
 
   test("one that only swaps the finalists' seeds leaves the final alone", () => {
-    const cup = createGroups(["AB", "CD"], { advancePerGroup: 1 }).play(
-      "A 2-0 B, C 1-0 D, A 1-0 C",
-    );
+    const cup = drawGroups(["AB", "CD"], { advancePerGroup: 1 }).play("A 2-0 B, C 1-0 D, A 1-0 C");
     expect(cup.play("C 5-0 D").state.championship.championTeamId).toBe(cup.getTeamId("A"));
   });
 
   test("after any run of reports and corrections, the state equals what the final results alone give", () => {
     const createCup = () =>
-      createGroups(["ABC", "DE", "FG"], {
+      drawGroups(["ABC", "DE", "FG"], {
         advancePerGroup: 1,
         bestNextPlaced: 2,
         thirdPlace: true,

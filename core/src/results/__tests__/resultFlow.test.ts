@@ -1,11 +1,11 @@
-import { createKnockout, OWNER } from "../../__tests__/TestChampionship";
+import { drawKnockout, OWNER } from "../../__tests__/TestChampionship";
 import { resolveReminder } from "../../notifications";
 
 const SCORE = { homeScore: 2, awayScore: 1 };
 
 /** Applies steps such as "A report, B confirm" to a match in which A is at home. */
 function runSteps(steps: string) {
-  const cup = createKnockout("AB");
+  const cup = drawKnockout("AB");
   const match = cup.getMatch("A B");
   const outcomes = steps.split(", ").map((step) => {
     const [actor, kind] = step.split(" ");
@@ -65,7 +65,7 @@ test("a pending report blocks a change to a sport that is scored differently", (
 });
 
 test("an organizer's ruling on their own team's match is marked", () => {
-  const cup = createKnockout("AB");
+  const cup = drawKnockout("AB");
   cup.run("redeemLink", {
     linkId: cup.run("createCaptainLink", { teamId: cup.getTeamId("A") }).output.id,
   });

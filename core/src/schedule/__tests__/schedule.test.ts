@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import {
-  createGroups,
-  createKnockout,
-  createLeague,
+  drawGroups,
+  drawKnockout,
+  drawLeague,
   createNames,
   TestChampionship,
 } from "../../__tests__/TestChampionship";
@@ -37,20 +37,20 @@ const listInstants = (cup: TestChampionship) => cup.state.matches.map((match) =>
 const getLocal = (match: Match) => toLocalDateTime(match.scheduledAt!, TIME_ZONE);
 
 test("a weekly 15:00 in Lisbon stays 15:00 across the change to summer time", () => {
-  const league = createLeague("AB", { homeAway: true });
+  const league = drawLeague("AB", { homeAway: true });
   scheduleAll(league);
   expect(listInstants(league)).toEqual(["2027-03-27T15:00:00.000Z", "2027-04-03T14:00:00.000Z"]);
 });
 
 test("postponing keeps the local time and can move later rounds", () => {
-  const league = createLeague("AB", { homeAway: true });
+  const league = drawLeague("AB", { homeAway: true });
   scheduleAll(league);
   league.run("postponeRound", { round: 1, date: "2027-04-03", includeLaterRounds: true });
   expect(listInstants(league)).toEqual(["2027-04-03T14:00:00.000Z", "2027-04-10T14:00:00.000Z"]);
 });
 
 test("a one-day cup leaves rest before each round", () => {
-  const cup = createKnockout("ABCD");
+  const cup = drawKnockout("ABCD");
   scheduleAll(cup, {
     venues: ["1", "2"],
     times: ["09:00", "09:30", "10:00"],
@@ -66,7 +66,7 @@ test("a one-day cup leaves rest before each round", () => {
 });
 
 test("each person gets one notification for the whole schedule", () => {
-  expect(scheduleAll(createLeague("ABC")).notifications).toMatchObject([
+  expect(scheduleAll(drawLeague("ABC")).notifications).toMatchObject([
     { recipientIds: ["captain A", "captain B", "captain C"] },
   ]);
 });
@@ -78,7 +78,7 @@ test.each([
   [13, 3, 2],
   [20, 5, 2],
 ])("%i teams share %i kick-off times on %i courts evenly", (teamCount, timeCount, venueCount) => {
-  const league = createLeague(createNames(teamCount), { homeAway: true });
+  const league = drawLeague(createNames(teamCount), { homeAway: true });
   const times = createNames(timeCount).map((hour) => `1${hour}:00`);
   scheduleAll(league, { times, venues: createNames(venueCount) });
   for (const { id } of league.state.teams) {
@@ -104,9 +104,9 @@ test("every proposal keeps the scheduler's guarantees", () => {
     oneMatchPerDay: fc.boolean(),
   });
   const factories = fc.constantFrom(
-    () => createLeague("ABCDEFG"),
-    () => createKnockout("ABCDEFGHIJK", { thirdPlace: true }),
-    () => createGroups(["ABCD", "EFG", "HIJ"], { thirdPlace: true }),
+    () => drawLeague("ABCDEFG"),
+    () => drawKnockout("ABCDEFGHIJK", { thirdPlace: true }),
+    () => drawGroups(["ABCD", "EFG", "HIJ"], { thirdPlace: true }),
   );
   const isFeeder = (match: Match, other: Match) =>
     match.nextMatchId === other.id ||
@@ -161,7 +161,7 @@ test.each([
   ["15:59", ["venue"]],
   ["16:00", []],
 ])("a match at %s on a court in use from 15:00 to 16:00 clashes on %j", (time, expectedCauses) => {
-  const [first, second] = createLeague("ABCD").state.matches;
+  const [first, second] = drawLeague("ABCD").state.matches;
   const clashes = findClashes(
     [{ ...first, scheduledAt: "2027-03-27T15:00:00Z", venue: "Court" }],
     { ...second, scheduledAt: `2027-03-27T${time}:00Z`, venue: "court" },
@@ -171,7 +171,7 @@ test.each([
 });
 
 test("one postponed match does not hold the current round back", () => {
-  const league = createLeague("ABCD");
+  const league = drawLeague("ABCD");
   for (const match of league.state.matches.slice(1, 4))
     league.submit(match, { homeScore: 1, awayScore: 0 });
   expect(findCurrentRound(groupIntoRounds(league.state.matches))?.round).toBe(3);

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { createGroups, createLeague } from "../../__tests__/TestChampionship";
+import { drawGroups, drawLeague } from "../../__tests__/TestChampionship";
 import { computeStandings } from "../computeStandings";
 
 const THREE_WAY_TIE = "A 1-0 B, B 3-0 C, C 2-1 A, A 1-0 D, B 1-0 D, C 9-0 D";
@@ -10,7 +10,7 @@ test.each([
   ["A 3-0 B, B 2-0 C, C 2-1 A, A 1-0 D, B 1-0 D, C 5-0 D", "head_to_head", "A B C D"],
 ] as const)("%s under %s gives %s", (results, tieBreaker, expectedOrder) => {
   expect(
-    createLeague("ABCD", { tieBreakers: [tieBreaker, "goal_diff"] })
+    drawLeague("ABCD", { tieBreakers: [tieBreaker, "goal_diff"] })
       .play(results)
       .formatOrder(),
   ).toBe(expectedOrder);
@@ -23,13 +23,13 @@ test.each([
   ["fewest_goals_against", "A 1-0 C, B 9-1 D"],
   ["head_to_head_pair", "A 1-0 B, B 9-0 D"],
 ] as const)("%s puts A above B and is named on B's row", (tieBreaker, results) => {
-  const league = createLeague("ABCDE", { tieBreakers: [tieBreaker] }).play(results);
+  const league = drawLeague("ABCDE", { tieBreakers: [tieBreaker] }).play(results);
   expect(league.formatOrder()).toContain("A B");
   expect([league.getRow("A").decidedBy, league.getRow("B").decidedBy]).toEqual([null, tieBreaker]);
 });
 
 test("fewest_cards weighs a red above two yellows", () => {
-  const league = createLeague("AB", { tieBreakers: ["fewest_cards"] });
+  const league = drawLeague("AB", { tieBreakers: ["fewest_cards"] });
   const red = { type: "red", playerId: league.addPlayer("A", "Ana") };
   const yellow = { type: "yellow", playerId: league.addPlayer("B", "Bia") };
   expect(league.play("A 0-0 B", { events: [red, yellow, yellow] }).getRow("A")).toMatchObject({
@@ -39,7 +39,7 @@ test("fewest_cards weighs a red above two yellows", () => {
 });
 
 test("points rank first and the lot last, whatever the list says", () => {
-  const league = createLeague("ABCD", { tieBreakers: ["draw_lot", "goals_for", "points"] }).play(
+  const league = drawLeague("ABCD", { tieBreakers: ["draw_lot", "goals_for", "points"] }).play(
     "A 1-0 D, B 5-5 D, C 2-2 A",
   );
   expect(league.getRows().map((row) => row.decidedBy)).toEqual([
@@ -53,7 +53,7 @@ test("points rank first and the lot last, whatever the list says", () => {
 test("the order of teams and results never changes the table", () => {
   fc.assert(
     fc.property(fc.array(fc.nat(1), { minLength: 20, maxLength: 20 }), (scores) => {
-      const league = createLeague("ABCDE", { tieBreakers: ["head_to_head", "goal_diff"] });
+      const league = drawLeague("ABCDE", { tieBreakers: ["head_to_head", "goal_diff"] });
       league.state.matches.forEach((match, index) =>
         league.submit(match, { homeScore: scores[index], awayScore: scores[index + 10] }),
       );
@@ -70,7 +70,7 @@ test("the order of teams and results never changes the table", () => {
 });
 
 test("only validated matches count", () => {
-  const league = createLeague("AB");
+  const league = drawLeague("AB");
   league.submit(
     league.getMatch("A B"),
     { kind: "report", homeScore: 1, awayScore: 0 },
@@ -80,7 +80,7 @@ test("only validated matches count", () => {
 });
 
 test("head-to-head ignores adjustments", () => {
-  const league = createLeague("AB", { tieBreakers: ["head_to_head"] }).play("A 1-0 B");
+  const league = drawLeague("AB", { tieBreakers: ["head_to_head"] }).play("A 1-0 B");
   league.run("addAdjustment", { teamId: league.getTeamId("A"), points: -3, reason: "Late fee" });
   expect(league.getRows()).toMatchObject([
     { teamName: "A", points: 0 },
@@ -89,7 +89,7 @@ test("head-to-head ignores adjustments", () => {
 });
 
 test("next-placed teams from groups of different sizes are compared per match", () => {
-  const cup = createGroups(["ABCD", "EFG"], { advancePerGroup: 1, bestNextPlaced: 1 });
+  const cup = drawGroups(["ABCD", "EFG"], { advancePerGroup: 1, bestNextPlaced: 1 });
   cup.play("A 1-0 B, A 1-0 C, A 1-0 D, B 1-0 C, B 0-0 D, C 0-0 D, E 1-0 F, E 1-0 G, F 1-0 G");
   expect(computeStandings(cup.state).nextPlaced).toMatchObject([
     { teamName: "F", points: 3, qualifies: true },
@@ -98,7 +98,7 @@ test("next-placed teams from groups of different sizes are compared per match", 
 });
 
 test("a change of points rules changes a finished league's champion", () => {
-  const league = createLeague("ABC", { tieBreakers: ["goals_for"] }).play(
+  const league = drawLeague("ABC", { tieBreakers: ["goals_for"] }).play(
     "A 1-0 B, A 1-0 C, B 5-4 C",
   );
   league.run("updateChampionship", { pointsWin: 1, pointsDraw: 1, pointsLoss: 1 });
@@ -110,13 +110,15 @@ test("a change of points rules changes a finished league's champion", () => {
 
 describe("walkovers", () => {
   test("a walkover is a win even at 0–0", () => {
-    expect(createLeague("AB", { walkoverScore: 0 }).markAbsent("B", "A").getRow("A")).toMatchObject(
-      { won: 1, points: 3, goalsFor: 0 },
-    );
+    expect(drawLeague("AB", { walkoverScore: 0 }).markAbsent("B", "A").getRow("A")).toMatchObject({
+      won: 1,
+      points: 3,
+      goalsFor: 0,
+    });
   });
 
   test("an absent team gets no points for its loss", () => {
-    expect(createLeague("AB", { pointsLoss: 1 }).markAbsent("B", "A").getRow("B")).toMatchObject({
+    expect(drawLeague("AB", { pointsLoss: 1 }).markAbsent("B", "A").getRow("B")).toMatchObject({
       lost: 1,
       points: 0,
       goalsAgainst: 3,
@@ -124,7 +126,7 @@ describe("walkovers", () => {
   });
 
   test("past walkovers follow a new walkover score", () => {
-    const league = createLeague("AB").markAbsent("B", "A");
+    const league = drawLeague("AB").markAbsent("B", "A");
     league.run("updateChampionship", { walkoverScore: 1 });
     expect(league.getRow("A").goalsFor).toBe(1);
   });
@@ -133,7 +135,7 @@ describe("walkovers", () => {
     ["both_absent", { played: 1, lost: 1, points: 0 }],
     ["void", { played: 0, points: 0 }],
   ])("%s gives each side %j", (outcome, expectedRow) => {
-    const league = createLeague("AB", { pointsLoss: 1 });
+    const league = drawLeague("AB", { pointsLoss: 1 });
     league.submit(league.getMatch("A B"), { outcome });
     expect(league.getRows()).toMatchObject([expectedRow, expectedRow]);
   });

@@ -1,4 +1,4 @@
-import { createKnockout, createLeague } from "../../__tests__/TestChampionship";
+import { drawKnockout, drawLeague } from "../../__tests__/TestChampionship";
 import { computeStats } from "../computeStats";
 import { getPlayerDetail } from "../playerStats";
 import { computeSuspensions } from "../suspensions";
@@ -7,7 +7,7 @@ const createGoals = (...playerIds: string[]) =>
   playerIds.map((playerId) => ({ type: "goal", playerId }));
 
 test("equal figures share a rank", () => {
-  const league = createLeague("AB");
+  const league = drawLeague("AB");
   const [first, second, third, fourth] = [..."WXYZ"].map((name) => league.addPlayer("A", name));
   league.play("A 8-0 B", {
     events: createGoals(first, first, first, second, second, third, third, fourth),
@@ -16,7 +16,7 @@ test("equal figures share a rank", () => {
 });
 
 test("an own goal is conceded by the goalkeeper and scored by nobody", () => {
-  const cup = createKnockout("AB");
+  const cup = drawKnockout("AB");
   const playerId = cup.addPlayer("B", "Bia");
   cup.play("A 1-0 B", { events: [{ type: "own_goal", playerId }], awayGoalkeeperId: playerId });
   expect(computeStats(cup.state)).toMatchObject({
@@ -26,7 +26,7 @@ test("an own goal is conceded by the goalkeeper and scored by nobody", () => {
 });
 
 test("goalkeepers with equal averages rank by more matches", () => {
-  const cup = createKnockout("ABC");
+  const cup = drawKnockout("ABC");
   const [ana, bia] = [cup.addPlayer("A", "Ana"), cup.addPlayer("B", "Bia")];
   cup
     .play("B 4-3 C", { homeGoalkeeperId: bia })
@@ -38,7 +38,7 @@ test("goalkeepers with equal averages rank by more matches", () => {
 });
 
 test("only the accepted version's events count", () => {
-  const league = createLeague("AB");
+  const league = drawLeague("AB");
   league
     .play("A 1-0 B", { events: createGoals(league.addPlayer("A", "Wrong")) })
     .play("A 1-0 B", { events: createGoals(league.addPlayer("A", "Right")) });
@@ -46,7 +46,7 @@ test("only the accepted version's events count", () => {
 });
 
 test("the biggest win is by margin, then goals, and never a walkover", () => {
-  const league = createLeague("ABCD").play("A 2-0 B, C 3-1 D, A 4-4 C").markAbsent("D", "B");
+  const league = drawLeague("ABCD").play("A 2-0 B, C 3-1 D, A 4-4 C").markAbsent("D", "B");
   expect(computeStats(league.state).highlights).toMatchObject({
     biggestWin: { id: league.getMatch("C D").id },
     highestScoring: { id: league.getMatch("A C").id },
@@ -54,7 +54,7 @@ test("the biggest win is by margin, then goals, and never a walkover", () => {
 });
 
 test("a lost shootout does not end an unbeaten run", () => {
-  const cup = createKnockout("ABC")
+  const cup = drawKnockout("ABC")
     .play("B 1-0 C")
     .play("A 0-0 B", { penaltiesHome: 5, penaltiesAway: 4 });
   expect(computeStats(cup.state).highlights.longestUnbeatenRun).toEqual({
@@ -64,7 +64,7 @@ test("a lost shootout does not end an unbeaten run", () => {
 });
 
 test("an unbeaten run follows the dates when every match has one", () => {
-  const league = createLeague("ABCD");
+  const league = drawLeague("ABCD");
   const [first, second, third] = [..."BCD"].sort(
     (left, right) => league.getMatch(`A ${left}`).round - league.getMatch(`A ${right}`).round,
   );
@@ -82,7 +82,7 @@ test("an unbeaten run follows the dates when every match has one", () => {
 });
 
 test("a player's matches are those played while on the roster, and removal keeps their goals", () => {
-  const league = createLeague("ABCDE").play("A 0-0 B");
+  const league = drawLeague("ABCDE").play("A 0-0 B");
   const playerId = league.addPlayer("A", "Ana");
   league
     .play("A 0-0 C")
@@ -98,7 +98,7 @@ test("a player's matches are those played while on the roster, and removal keeps
 describe("suspensions", () => {
   /** In this draw C has its bye in round 3. */
   function createDisciplinedLeague(suspensionsEnabled = true) {
-    const league = createLeague("ABCDE", { suspensionsEnabled, yellowCardLimit: 2 });
+    const league = drawLeague("ABCDE", { suspensionsEnabled, yellowCardLimit: 2 });
     const playerId = league.addPlayer("C", "Caio");
     const getOpponent = (round: number) =>
       [..."ABDE"].find((name) => league.getMatch(`C ${name}`).round === round)!;

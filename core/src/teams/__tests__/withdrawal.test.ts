@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { createGroups, createKnockout, createLeague } from "../../__tests__/TestChampionship";
+import { drawGroups, drawKnockout, drawLeague } from "../../__tests__/TestChampionship";
 import { listTeamIds, WITHDRAWAL_POLICIES } from "../../model";
 
 test.each([
@@ -7,41 +7,41 @@ test.each([
   ["void_all", [3, 0, 0]],
   ["forfeit_all", [6, 3, 3]],
 ])("%s leaves A, B and C with %j points", (policy, expectedPoints) => {
-  const league = createLeague("ABCD").play("D 2-0 A, B 1-0 D, A 1-0 B").withdraw("D", policy);
+  const league = drawLeague("ABCD").play("D 2-0 A, B 1-0 D, A 1-0 B").withdraw("D", policy);
   expect([..."ABC"].map((name) => league.getRow(name).points)).toEqual(expectedPoints);
 });
 
 test("a withdrawn leader is listed last and cannot qualify", () => {
   expect(
-    createGroups(["ABC", "DE"]).play("A 1-0 B, A 1-0 C").withdraw("A").getRow("A"),
+    drawGroups(["ABC", "DE"]).play("A 1-0 B, A 1-0 C").withdraw("A").getRow("A"),
   ).toMatchObject({ points: 6, position: 3, qualifies: false });
 });
 
 test("when both teams forfeit, neither keeps a walkover win", () => {
   expect(
-    createLeague("ABC").withdraw("A", "forfeit_all").withdraw("B", "forfeit_all").getMatch("A B")
+    drawLeague("ABC").withdraw("A", "forfeit_all").withdraw("B", "forfeit_all").getMatch("A B")
       .outcome,
   ).toBe("both_absent");
 });
 
 test("in the bracket, a withdrawal only gives the next opponent a walkover", () => {
-  const cup = createGroups(["AB", "CD"]).play("A 1-0 B, C 1-0 D").withdraw("A", "void_all");
+  const cup = drawGroups(["AB", "CD"]).play("A 1-0 B, C 1-0 D").withdraw("A", "void_all");
   expect(cup.getRow("A")).toMatchObject({ position: 1, points: 3 });
   expect(cup.formatBracketRound(1)).toBe("D-undecided");
 });
 
 test("the walkover waits until the opponent is known", () => {
-  const cup = createKnockout("ABC").withdraw("A").play("B 0-1 C");
+  const cup = drawKnockout("ABC").withdraw("A").play("B 0-1 C");
   expect(cup.state.championship.championTeamId).toBe(cup.getTeamId("C"));
 });
 
 test("a correction moves an automatic walkover to the new winner without asking", () => {
-  const cup = createKnockout("ABC").withdraw("A").play("B 0-1 C").play("B 1-0 C");
+  const cup = drawKnockout("ABC").withdraw("A").play("B 0-1 C").play("B 1-0 C");
   expect(cup.state.championship.championTeamId).toBe(cup.getTeamId("B"));
 });
 
 test("a team that withdraws keeps a walkover that it won earlier", () => {
-  const cup = createKnockout("ABCD").withdraw("D").play("B 1-0 C").withdraw("A");
+  const cup = drawKnockout("ABCD").withdraw("D").play("B 1-0 C").withdraw("A");
   expect([cup.getMatch("A D").outcome, cup.getMatch("A B").outcome]).toEqual([
     "away_absent",
     "home_absent",
@@ -50,12 +50,12 @@ test("a team that withdraws keeps a walkover that it won earlier", () => {
 
 test("the format locks once a team has withdrawn, even before its walkover", () => {
   expect(() =>
-    createKnockout("ABC").withdraw("A").run("updateChampionship", { format: "round_robin" }),
+    drawKnockout("ABC").withdraw("A").run("updateChampionship", { format: "round_robin" }),
   ).toThrow("competition_started");
 });
 
 test("a slot that withdrawals leave empty is a walkover", () => {
-  const cup = createGroups(["AB", "CD"]).withdraw("B").play("C 1-0 D");
+  const cup = drawGroups(["AB", "CD"]).withdraw("B").play("C 1-0 D");
   expect([cup.formatBracketRound(0), cup.formatBracketRound(1)]).toEqual([
     "A-D C-vacant",
     "undecided-C",
@@ -70,7 +70,7 @@ test("a bracket never stalls, whoever withdraws and when", () => {
   });
   fc.assert(
     fc.property(fc.uniqueArray(withdrawal, { selector: ({ name }) => name }), (withdrawals) => {
-      const cup = createGroups(["ABC", "DE", "FG"], { thirdPlace: true });
+      const cup = drawGroups(["ABC", "DE", "FG"], { thirdPlace: true });
       const playMatches = (count: number) => {
         for (let index = 0; index < count; index += 1) {
           const match = cup.state.matches.find(

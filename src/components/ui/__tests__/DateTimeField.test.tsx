@@ -3,11 +3,6 @@ import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 import { DateTimeField } from "../DateTimeField";
 
-jest.mock("@react-native-community/datetimepicker", () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 jest.mock("../Icon", () => ({ Icon: () => null }));
 
 function openPicker(mode: "date" | "time", value: string, onChange: () => void) {
