@@ -12,18 +12,17 @@ import type { Account } from "../../dev/scenarios/accounts";
 
 const ROUTES_DIRECTORY = path.join(__dirname, "../../app");
 
-/** What Metro's require.context gives the real entry points. */
-const routes = Object.assign(
-  (file: string) => jest.requireActual(path.join(ROUTES_DIRECTORY, file)),
-  {
+/** Stands for Metro's require.context. Given the same one twice, Android restores its screens. */
+function createRouteContext() {
+  return Object.assign((file: string) => jest.requireActual(path.join(ROUTES_DIRECTORY, file)), {
     keys: () =>
       readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: "utf8" })
         .filter((file) => file.endsWith(".tsx"))
         .map((file) => `./${file}`),
     resolve: (file: string) => file,
     id: "app",
-  },
-);
+  });
+}
 
 export const backend = createMemoryBackend();
 
@@ -46,7 +45,9 @@ export async function launchApp({
     await setItemAsync("session", JSON.stringify({ token: account.token, user: account.user }));
   queryClient.clear();
   usePreferences.setState(usePreferences.getInitialState());
-  await renderAsync(<App routes={routes} services={{ api: backend.api, ...services }} />);
+  await renderAsync(
+    <App routes={createRouteContext()} services={{ api: backend.api, ...services }} />,
+  );
   await screen.findByText("Copaviva");
 }
 

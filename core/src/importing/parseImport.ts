@@ -10,10 +10,16 @@ export type ImportedTeam = { name: string; players: PlayerInput[] };
 /** In "roster" mode there is at most one team, and its name is empty. */
 export type ImportResult = { teams: ImportedTeam[]; problems: ImportProblem[] };
 
-const UNDECODABLE_CHARACTERS = /[\ufffd\0]/;
+const UNDECODABLE_CHARACTERS = /\ufffd|[^\P{Cc}\s]/u;
+/** Code fences and rules such as "-----" or "|---|---|". */
+const DECORATION_LINE = /^(```\w*|[-=_*|:+ ]{3,})[ \t]*$/gm;
+const TOTAL_LABEL = /^total( *[:=,;|\t]| de | of |$)/i;
 
 export function parseImport(rawText: string, mode: ImportMode): ImportResult {
-  const text = removeInvisibleCharacters(rawText).replace(/\r\n?/g, "\n").normalize();
+  const text = removeInvisibleCharacters(rawText)
+    .replace(/\r\n?/g, "\n")
+    .replace(DECORATION_LINE, "")
+    .normalize();
   const teams = new Map<string, ImportedTeam>();
   const problems: ImportProblem[] = [];
   for (const line of parseTable(text, mode) ?? parseList(text, mode)) {
@@ -32,8 +38,10 @@ function addRecord(
   const teamName = mode === "teams" ? (record.teamName ?? "") : "";
   const { playerName = "", number: numberText, isGoalkeeper = false } = record;
   if (UNDECODABLE_CHARACTERS.test(record.text)) return "encoding";
+  if ([record.text, teamName, playerName].some((text) => TOTAL_LABEL.test(text))) return "total";
   if (mode === "teams" && !teamName) return playerName ? "missing_team" : "missing_name";
   if (!playerName && (mode === "roster" || numberText)) return "missing_name";
+  if (playerName && !/\p{L}/u.test(playerName)) return "missing_name";
   if ([teamName, playerName].some((name) => name && !nameField.safeParse(name).success))
     return "invalid_name";
 

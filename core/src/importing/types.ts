@@ -17,6 +17,7 @@ export type ImportRecord = SourceLine & {
 export type ImportProblem = SourceLine & {
   cause:
     | "title"
+    | "total"
     | "duplicate"
     | "missing_name"
     | "missing_team"

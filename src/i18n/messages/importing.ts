@@ -18,6 +18,7 @@ export const importing = {
   line: defineText("Line {{lineNumber}}, “{{text}}”:", "Linha {{lineNumber}}, “{{text}}”:"),
   missing_name: defineText("It has no name.", "Falta o nome."),
   missing_team: defineText("It names no team.", "Falta o time."),
+  noNames: defineText("No names found in this text.", "Nenhum nome encontrado neste texto."),
   openFile: defineText("Open a CSV file", "Abrir arquivo CSV"),
   paste: defineText("Paste a list", "Colar uma lista"),
   preview: defineText("Preview", "Prévia"),
@@ -36,6 +37,7 @@ export const importing = {
   teamsLabel: defineText("Teams", "Times"),
   teamsTitle: defineText("Add teams", "Incluir times"),
   title: defineText("Read as a title.", "Lida como título."),
+  total: defineText("Read as a total.", "Lida como total."),
   unknown_columns: defineText(
     "Its columns are unclear. Add a header row such as “Team, Player, Number”.",
     "As colunas não estão claras. Inclua um cabeçalho como “Time, Jogador, Número”.",

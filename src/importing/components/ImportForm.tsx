@@ -100,7 +100,9 @@ export function ImportForm({
   isExisting,
 }: Props): ReactElement {
   const { t } = useI18n();
-  const { teams, problems } = parseImport(useDeferredValue(text), mode);
+  const parsedText = useDeferredValue(text);
+  const { teams, problems } = parseImport(parsedText, mode);
+  const hasNoNames = parsedText.trim() !== "" && teams.length === 0;
   const playerCount = sumBy(teams, (team) => team.players.length);
   const counts = [
     mode === "teams" && t("common.teamCount", { count: teams.length }),
@@ -129,6 +131,7 @@ export function ImportForm({
             autoCorrect={false}
             label={t(`importing.${mode}Label`)}
             hint={t(`importing.${mode}Hint`)}
+            error={hasNoNames ? t("importing.noNames") : undefined}
             value={text}
             onChangeText={onChangeText}
           />

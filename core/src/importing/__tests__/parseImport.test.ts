@@ -16,6 +16,8 @@ test.each([
   ["- João (goleiro)\n• Pedro 10\n* #7 Ana\n- Bia 🧤", "João*|Pedro#10|Ana#7|Bia*"],
   ["1. \u2060João\r2. \u2060Maria-José", "João|Maria-José"],
   ["João, Pedro, Ana", "João|Pedro|Ana"],
+  ["```csv\nname,number\nJoão,1\n```", "João#1"],
+  ["| Name | Number |\n|---|---|\n| João | 1 |", "João#1"],
   ["Nome\nJoão\nPedro", "João|Pedro"],
   ["name,number,goalkeeper\nJoão,1,yes\nPedro,10,no", "João#1*|Pedro#10"],
   [
@@ -32,6 +34,7 @@ test.each([
   ["1º de Maio\n15 de Novembro\n\nSub-20", ["1º de Maio:", "15 de Novembro:", "Sub-20:"]],
   ["Times confirmados:\n1. Leões\n2 - Tigres", ["Leões:", "Tigres:"]],
   ["Leões; Tigres", ["Leões:", "Tigres:"]],
+  ["Total 90\n1860", ["Total 90:", "1860:"]],
   ["Copa 2027\nNº,Nome,Capitão\n1,Leões,Ana\n2,Tigres,Bia", ["Leões:", "Tigres:"]],
   [
     "Time;Nome;Camisa\nLeões;Ana;9\n;Bia;\nTigres;Caio;7\nleoes;Duda;",
@@ -47,6 +50,10 @@ test.each([
 
 test.each([
   ["1. Ana\n\n2.", 3, "missing_name"],
+  ["Ana\n12345", 2, "missing_name"],
+  ["Name,Number\nAna,9\nTotal,1", 3, "total"],
+  ["Ana\nTotal de jogadores: 1", 2, "total"],
+  ["Ana\nJo\u0003o", 2, "encoding"],
   ["Ana\nana", 2, "duplicate"],
   [`Ana\n${"x".repeat(81)}`, 2, "invalid_name"],
   ["Name,Number\nAna,ten", 2, "invalid_number"],
