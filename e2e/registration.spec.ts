@@ -37,6 +37,7 @@ test("acceptance 8: a rejected captain is notified and the team is not listed", 
   const ownerPage = await openApp("/", owner);
   await pressButton(ownerPage, /^1 team asks to join/);
   await pressButton(ownerPage, "Reject");
+  await pressButton(ownerPage, "Reject request");
 
   await expectText(captainPage, "The organizer rejected the request for Latecomers.");
   await expect(findAll(captainPage, "team-name")).toHaveText(["Founders"]);

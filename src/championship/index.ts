@@ -5,6 +5,7 @@ export * from "./components/FormDots";
 export * from "./components/MatchCard";
 export * from "./components/NoFixturesMessage";
 export * from "./components/ShareButtons";
+export * from "./components/ShareLinkSheet";
 export * from "./context";
 export * from "./hooks";
 export * from "./roster";

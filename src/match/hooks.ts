@@ -1,4 +1,5 @@
 import type { MatchView, ReportView, TeamSummary } from "@copaviva/core/contract";
+import { formatScore, formatScoreNote } from "@copaviva/core/messages";
 import { findTeamSide, type MatchEvent, type ResultVersion, type Side } from "@copaviva/core/model";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
@@ -65,6 +66,16 @@ export function findDisplayedReport(match: MatchView): ReportView | undefined {
 
 export function formatSets({ sets }: ResultVersion): string {
   return sets.map(({ home, away }) => `${home}–${away}`).join(", ");
+}
+
+/** The score with its shootout, since a captain who confirms one confirms both. */
+export function useResultFormatter(): (version: ResultVersion) => string {
+  const { language } = useI18n();
+  const { modality } = useChampionship();
+  return (version) => {
+    const note = formatScoreNote(version, modality, language);
+    return note ? `${formatScore(version)} (${note})` : formatScore(version);
+  };
 }
 
 export type ReportDraft = {

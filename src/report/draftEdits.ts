@@ -7,9 +7,10 @@ import {
   Stage,
   type MatchEvent,
   type ResultVersion,
+  type SetScore,
   type Side,
 } from "@copaviva/core/model";
-import { countListedGoals, needsShootout } from "@copaviva/core/results";
+import { countListedGoals, countSetsWon, needsShootout } from "@copaviva/core/results";
 import type { ReportMode } from "@/championship";
 import { findLatestReport, type LoadedMatch, type ReportDraft } from "@/match";
 
@@ -71,6 +72,16 @@ export function setEvents(content: DraftContent, events: MatchEvent[]): DraftCon
       version[`${side}Score`] = countListedGoals(events, side);
   }
   return { ...content, version };
+}
+
+/** Listed sets must add up to the score, so they always set it. */
+export function setSetScores(content: DraftContent, sets: SetScore[]): DraftContent {
+  if (sets.every((set) => set.home === set.away)) return patchVersion(content, { sets });
+  return patchVersion(content, {
+    sets,
+    homeScore: countSetsWon(sets, "home"),
+    awayScore: countSetsWon(sets, "away"),
+  });
 }
 
 /** Basketball keeps one event per player, whose `count` is their points. */

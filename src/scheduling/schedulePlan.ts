@@ -24,6 +24,11 @@ function listConsecutiveTimes(firstTime: string, matchMinutes: number): string[]
     );
 }
 
+/** Four kick-offs on the hour, far enough apart for one venue. */
+export function listDefaultTimes(matchMinutes: number): string[] {
+  return listConsecutiveTimes("09:00", Math.ceil(matchMinutes / 60) * 60).slice(0, 4);
+}
+
 export function toScheduleOptions({
   kind,
   restHours,

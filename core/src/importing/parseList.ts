@@ -4,6 +4,7 @@ import type { ImportMode, ImportRecord, ParsedLine, SourceLine } from "./types";
 
 type ListItem = SourceLine & {
   name: string;
+  nameWithNumber: string;
   number?: string;
   hasMarker: boolean;
   isOrdinal: boolean;
@@ -29,6 +30,7 @@ function parseItem(line: SourceLine): ListItem {
       .replace(EMPHASIS, "$1$2")
       .replace(/[:;,]$/, "")
       .trim(),
+    nameWithNumber: content,
     number: numbered?.[1],
     hasMarker: numbered !== null || content !== unquoted,
     isOrdinal: numbered?.[2] !== undefined,
@@ -63,6 +65,16 @@ function parsePlayers(items: ListItem[]): ImportRecord[] {
       number,
       isGoalkeeper: hasGoalkeeperSuffix || item.name.includes(GLOVES_EMOJI),
     };
+  });
+}
+
+/** "1 - Lions" counts the list, whereas "6º - A" is the name of a school class. */
+function parseTeams(items: ListItem[]): ImportRecord[] {
+  const numbers = items.flatMap((item) => (item.number ? [Number(item.number)] : []));
+  const isEnumeration = numbers[0] === 1 && new Set(numbers).size === numbers.length;
+  return items.map(({ lineNumber, text, name, nameWithNumber, number, isOrdinal }) => {
+    const isNumberInName = number && name && !isOrdinal && (!isEnumeration || name.length === 1);
+    return { lineNumber, text, teamName: isNumberInName ? nameWithNumber : name };
   });
 }
 
@@ -118,14 +130,5 @@ export function parseList(text: string, mode: ImportMode): ParsedLine[] {
     .filter((item) => !findColumn(item.name))
     .map((item): ParsedLine => ({ ...item, cause: "title" }));
   const entries = items.slice(titleCount);
-  return [
-    ...titles,
-    ...(mode === "roster"
-      ? parsePlayers(entries)
-      : entries.map(({ lineNumber, text: lineText, name }) => ({
-          lineNumber,
-          text: lineText,
-          teamName: name,
-        }))),
-  ];
+  return [...titles, ...(mode === "roster" ? parsePlayers(entries) : parseTeams(entries))];
 }

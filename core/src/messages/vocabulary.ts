@@ -54,9 +54,9 @@ export const TEAM_STATUS_NAMES: Record<TeamStatus, LocalizedText> = {
 export const STAGE_NAMES: Record<Stage, LocalizedText> = {
   league: defineText("Round {{round}}", "Rodada {{round}}"),
   group: defineText("Round {{round}}", "Rodada {{round}}"),
-  r256: defineText("Round of 256", "Fase de 256"),
-  r128: defineText("Round of 128", "Fase de 128"),
-  r64: defineText("Round of 64", "Fase de 64"),
+  r256: defineText("Round of 256", "128 avos de final"),
+  r128: defineText("Round of 128", "64 avos de final"),
+  r64: defineText("Round of 64", "32 avos de final"),
   r32: defineText("Round of 32", "16 avos de final"),
   r16: defineText("Round of 16", "Oitavas de final"),
   qf: defineText("Quarter-finals", "Quartas de final"),

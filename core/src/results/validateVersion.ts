@@ -50,9 +50,9 @@ export function validateVersion(version: ResultVersion, context: VersionContext)
   }
   if (version.homeScore === null || version.awayScore === null)
     throw new DomainError("score_required");
-  validateShootout(version, context.stage);
   validateModality(version, context.modality);
   validateSets(version);
+  validateShootout(version, context.stage);
   version.events.forEach(validateEvent);
   for (const side of SIDES) {
     validatePlayers(version, side, context.rosters[side]);
@@ -87,13 +87,15 @@ function validateModality(version: ResultVersion, modality: Modality): void {
   }
 }
 
+export function countSetsWon(sets: ResultVersion["sets"], side: Side): number {
+  return sets.filter((set) => set[side] > set[getOppositeSide(side)]).length;
+}
+
 function validateSets(version: ResultVersion): void {
   const { sets } = version;
   if (sets.length === 0) return;
   const matchesScore = SIDES.every(
-    (side) =>
-      sets.filter((set) => set[side] > set[getOppositeSide(side)]).length ===
-      getSideScore(version, side),
+    (side) => countSetsWon(sets, side) === getSideScore(version, side),
   );
   if (!matchesScore || sets.some((set) => set.home === set.away))
     throw new DomainError("sets_mismatch");

@@ -1,7 +1,9 @@
 import { adjustmentInput } from "@copaviva/core/contract";
 import { formatSigned, TERMS } from "@copaviva/core/messages";
 import { LIMITS } from "@copaviva/core/model";
+import { zodResolver } from "@hookform/resolvers/zod";
 import { useState, type ReactElement } from "react";
+import { useForm } from "react-hook-form";
 import {
   findTeam,
   useChampionship,
@@ -14,6 +16,7 @@ import {
   Field,
   FormBody,
   FormCard,
+  FormTextField,
   IconButton,
   ListRow,
   MutationError,
@@ -21,9 +24,10 @@ import {
   RowGroup,
   Screen,
   Stepper,
-  TextPrompt,
+  SubmitButton,
+  useDiscardConfirmation,
 } from "@/components/ui";
-import { useI18n } from "@/i18n";
+import { LOCALIZED_ISSUES, useI18n } from "@/i18n";
 import { showToast } from "@/lib/toast";
 
 function AdjustmentForm({ onSaved }: { onSaved: () => void }): ReactElement {
@@ -34,8 +38,13 @@ function AdjustmentForm({ onSaved }: { onSaved: () => void }): ReactElement {
   const [sign, setSign] = useState(-1);
   const [amount, setAmount] = useState(1);
   const addition = useCorrectionMutation("addAdjustment", onSaved);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(adjustmentInput.pick({ reason: true }), LOCALIZED_ISSUES),
+    defaultValues: { reason: "" },
+  });
+  useDiscardConfirmation(formState.isDirty);
 
-  function submitAdjustment(reason: string): void {
+  function submitAdjustment({ reason }: { reason: string }): void {
     if (teamId)
       addition.submit({ championshipId: championship.id, teamId, points: sign * amount, reason });
     else setIsTeamMissing(true);
@@ -71,13 +80,16 @@ function AdjustmentForm({ onSaved }: { onSaved: () => void }): ReactElement {
           onChange={setAmount}
         />
       </Field>
-      <TextPrompt
+      <FormTextField
+        control={control}
+        name="reason"
         label={t("admin.reason")}
         hint={t("admin.reasonHint")}
-        schema={adjustmentInput.shape.reason}
-        submitLabel={t("common.save")}
+      />
+      <SubmitButton
         mutation={addition}
-        onSubmit={submitAdjustment}
+        label={t("common.save")}
+        onPress={handleSubmit(submitAdjustment)}
       />
     </FormCard>
   );

@@ -50,7 +50,7 @@ function AdminOverview({ matches }: { matches: MatchSummary[] }): ReactElement {
               title={t("championship.open")}
               subtitle={CHAMPIONSHIP_STATUS_NAMES[championship.status][language]}
               leading={<Crest subject={championship} size={40} />}
-              onPress={() => router.push(getChampionshipHref(championship.id))}
+              onPress={() => router.dismissTo(getChampionshipHref(championship.id))}
             />
           </RowGroup>
           {queue.length > 0 && (

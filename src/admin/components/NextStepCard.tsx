@@ -1,10 +1,11 @@
 import type { MatchSummary } from "@copaviva/core/contract";
 import { getMinimumTeamCount } from "@copaviva/core/fixtures";
+import { isDefined } from "@copaviva/core/lib";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useApiAction } from "@/api";
-import { useChampionship, useChampionshipNavigation } from "@/championship";
+import { ShareLinkSheet, useChampionship, useChampionshipNavigation } from "@/championship";
 import { AppText, Button, type ButtonProps } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { findNextStep, type NextStep } from "../nextStep";
@@ -18,7 +19,8 @@ export function NextStepCard({
 }): ReactElement {
   const { t } = useI18n();
   const championship = useChampionship();
-  const { id: championshipId, status, format } = championship;
+  const { id: championshipId, status, format, teams } = championship;
+  const [isSharing, setIsSharing] = useState(false);
   const { openAdmin, openArtwork, openReport } = useChampionshipNavigation();
   const publication = useApiAction("publishChampionship");
   const step = findNextStep(championship, matches, pendingRequestCount);
@@ -31,11 +33,15 @@ export function NextStepCard({
   const addTeams = { label: t("admin.addTeams"), onPress: () => openAdmin("import") };
   const openSchedule = {
     label: t("admin.openSchedule"),
-    onPress: () => router.push(`/championship/${championshipId}?tab=schedule`),
+    onPress: () => router.dismissTo(`/championship/${championshipId}?tab=schedule`),
   };
   const openRegistration =
     status === "draft" ? { ...publish, label: t("admin.openRegistration") } : undefined;
-  const actions: Record<NextStep, [primary: ButtonProps, alternative?: ButtonProps]> = {
+  const inviteCaptains = teams.some((team) => team.captainName === null)
+    ? { label: t("admin.inviteCaptains"), onPress: () => openAdmin("teams") }
+    : undefined;
+  const shareLink = { label: t("championship.shareLink"), onPress: () => setIsSharing(true) };
+  const actions: Record<NextStep, [ButtonProps, ...(ButtonProps | undefined)[]]> = {
     requests: [{ label: t("admin.reviewRequests"), onPress: () => openAdmin("teams") }],
     teams: [addTeams, openRegistration],
     invite: [{ label: t("admin.shareInvite"), onPress: () => openAdmin("invite") }, addTeams],
@@ -52,7 +58,7 @@ export function NextStepCard({
       { label: t("scheduling.title"), onPress: () => openAdmin("schedule") },
       openSchedule,
     ],
-    results: [openSchedule],
+    results: [openSchedule, inviteCaptains, shareLink],
     celebrate: [
       {
         label: t("artwork.create"),
@@ -61,7 +67,7 @@ export function NextStepCard({
       },
     ],
   };
-  const [primary, alternative] = actions[step];
+  const [primary, ...alternatives] = actions[step];
 
   return (
     <View testID="next-step" className="gap-3 rounded-3xl border border-action bg-card p-4">
@@ -75,7 +81,10 @@ export function NextStepCard({
         </AppText>
       </View>
       <Button {...primary} />
-      {alternative && <Button isCompact variant="ghost" {...alternative} />}
+      {alternatives.filter(isDefined).map((alternative) => (
+        <Button key={alternative.label} isCompact variant="ghost" {...alternative} />
+      ))}
+      <ShareLinkSheet isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </View>
   );
 }

@@ -1,11 +1,40 @@
-import type { TeamView } from "@copaviva/core/contract";
+import type { LinkView, TeamView } from "@copaviva/core/contract";
 import { TEAM_STATUS_NAMES } from "@copaviva/core/messages";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { useApiAction } from "@/api";
 import { useChampionship, useChampionshipNavigation, useRedrawConfirmation } from "@/championship";
-import { AppText, Badge, Button, Crest, ListRow, RowGroup } from "@/components/ui";
+import {
+  AppText,
+  Badge,
+  Button,
+  Crest,
+  ListRow,
+  requestConfirmation,
+  RowGroup,
+} from "@/components/ui";
 import { useI18n } from "@/i18n";
+import { SingleUseLinkSheet } from "@/registration";
+
+function InviteCaptainButton({ team }: { team: TeamView }): ReactElement {
+  const { t } = useI18n();
+  const [link, setLink] = useState<LinkView | null>(null);
+  const createLink = useApiAction("createCaptainLink", setLink);
+  return (
+    <>
+      <Button
+        isCompact
+        needsConnection
+        variant="secondary"
+        label={t("admin.inviteCaptain")}
+        accessibilityLabel={`${t("team.inviteCaptain")}: ${team.name}`}
+        isLoading={createLink.isPending}
+        onPress={() => createLink.submit({ teamId: team.id })}
+      />
+      <SingleUseLinkSheet link={link} onClose={() => setLink(null)} />
+    </>
+  );
+}
 
 function RequestButtons({ team }: { team: TeamView }): ReactElement {
   const { t } = useI18n();
@@ -14,6 +43,13 @@ function RequestButtons({ team }: { team: TeamView }): ReactElement {
   const approval = useApiAction("approveTeam");
   const rejection = useApiAction("rejectTeam");
   const teamId = team.id;
+  const confirmRejection = (): void =>
+    requestConfirmation({
+      title: t("admin.rejectTitle", { name: team.name }),
+      message: t("admin.rejectMessage"),
+      confirmLabel: t("admin.rejectRequest"),
+      onConfirm: () => rejection.submit({ teamId }),
+    });
   return (
     <View className="flex-row gap-2 pb-3">
       {team.status === "pending" && (
@@ -24,7 +60,7 @@ function RequestButtons({ team }: { team: TeamView }): ReactElement {
           variant="danger"
           label={t("admin.reject")}
           isLoading={rejection.isPending}
-          onPress={() => rejection.submit({ teamId })}
+          onPress={confirmRejection}
         />
       )}
       {!hasStarted && (
@@ -64,6 +100,11 @@ export function TeamAdminCard({ team }: { team: TeamView }): ReactElement {
               label={TEAM_STATUS_NAMES[team.status][language]}
             />
           )
+        }
+        accessory={
+          viewer.canManage &&
+          isApproved &&
+          team.captainName === null && <InviteCaptainButton team={team} />
         }
         onPress={isApproved ? () => openTeam(team.id) : undefined}
       />

@@ -1,3 +1,4 @@
+import type { TeamView } from "@copaviva/core/contract";
 import { LIMITS, TEAM_STATUSES } from "@copaviva/core/model";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
@@ -67,36 +68,43 @@ function AddTeamForm(): ReactElement {
   );
 }
 
-export function TeamsScreen(): ReactElement {
+function TeamList({ teams }: { teams: TeamView[] }): ReactElement {
   const { t } = useI18n();
   const { viewer, hasStarted } = useChampionship();
+  // Sorted by the status on opening, so that a decision never moves another card under the finger.
+  const [initialStatuses] = useState(() => new Map(teams.map(({ id, status }) => [id, status])));
+  return (
+    <ListBody
+      data={TEAM_STATUSES.flatMap((status) =>
+        teams.filter(({ id }) => (initialStatuses.get(id) ?? "pending") === status).reverse(),
+      )}
+      keyExtractor={(team) => team.id}
+      renderItem={({ item }) => <TeamAdminCard team={item} />}
+      header={
+        viewer.canManage &&
+        (hasStarted ? (
+          <Notice tint="neutral" icon="lock-closed" message={t("admin.teamsLocked")} />
+        ) : (
+          <AddTeamForm />
+        ))
+      }
+      ListEmptyComponent={
+        <EmptyMessage
+          icon="shirt-outline"
+          title={t("championship.noTeams")}
+          message={t("admin.noTeamsMessage")}
+        />
+      }
+    />
+  );
+}
+
+export function TeamsScreen(): ReactElement {
+  const { t } = useI18n();
   return (
     <Screen title={t("admin.teams")}>
       <QueryView query={useChampionshipQuery("listTeams")}>
-        {({ items }) => (
-          <ListBody
-            data={TEAM_STATUSES.flatMap((status) =>
-              items.filter((team) => team.status === status).reverse(),
-            )}
-            keyExtractor={(team) => team.id}
-            renderItem={({ item }) => <TeamAdminCard team={item} />}
-            header={
-              viewer.canManage &&
-              (hasStarted ? (
-                <Notice tint="neutral" icon="lock-closed" message={t("admin.teamsLocked")} />
-              ) : (
-                <AddTeamForm />
-              ))
-            }
-            ListEmptyComponent={
-              <EmptyMessage
-                icon="shirt-outline"
-                title={t("championship.noTeams")}
-                message={t("admin.noTeamsMessage")}
-              />
-            }
-          />
-        )}
+        {({ items }) => <TeamList teams={items} />}
       </QueryView>
     </Screen>
   );

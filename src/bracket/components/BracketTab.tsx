@@ -13,6 +13,7 @@ import {
 } from "@/championship";
 import {
   AppText,
+  Button,
   ChipGroup,
   Crest,
   ListRow,
@@ -31,8 +32,8 @@ import { BracketTree } from "./BracketTree";
 const COLUMN_WIDTH = 204;
 const CONNECTOR_WIDTH = 24;
 const NODE_PITCH = 102;
-/** Up to this many rounds the whole tree is shown from the start. */
-const COMPACT_ROUND_COUNT = 3;
+/** With more columns, the first match of the last one would lie below the screen. */
+const VISIBLE_ROUND_COUNT = 3;
 
 /** Finished early rounds of a large bracket are folded away, since they double its height each. */
 function findDefaultStartIndex({ rounds }: Bracket): number {
@@ -41,7 +42,7 @@ function findDefaultStartIndex({ rounds }: Bracket): number {
   );
   return Math.max(
     0,
-    Math.min(currentIndex < 0 ? Infinity : currentIndex, rounds.length - COMPACT_ROUND_COUNT),
+    Math.min(currentIndex < 0 ? Infinity : currentIndex, rounds.length - VISIBLE_ROUND_COUNT),
   );
 }
 
@@ -50,11 +51,12 @@ function BracketDiagram({ bracket }: { bracket: Bracket }): ReactElement {
   const champion = findTeam(useChampionship(), bracket.championTeamId);
   const [startStage, setStartStage] = useState<Stage>();
   const stages = bracket.rounds.map(({ stage }) => stage);
-  const rounds = bracket.rounds.slice(
+  const startIndex =
     startStage && stages.includes(startStage)
       ? stages.indexOf(startStage)
-      : findDefaultStartIndex(bracket),
-  );
+      : findDefaultStartIndex(bracket);
+  const rounds = bracket.rounds.slice(startIndex, startIndex + VISIBLE_ROUND_COUNT);
+  const hasLaterRounds = startIndex + rounds.length < stages.length;
   return (
     <>
       {stages.length > 1 && (
@@ -67,7 +69,7 @@ function BracketDiagram({ bracket }: { bracket: Bracket }): ReactElement {
           onChange={setStartStage}
         />
       )}
-      <ScrollView key={rounds.length} horizontal className="-mx-5" contentContainerClassName="px-5">
+      <ScrollView key={startIndex} horizontal className="-mx-5" contentContainerClassName="px-5">
         <View className="gap-1">
           <View className="flex-row" style={{ gap: CONNECTOR_WIDTH }}>
             {rounds.map(({ stage }) => (
@@ -85,7 +87,17 @@ function BracketDiagram({ bracket }: { bracket: Bracket }): ReactElement {
               lineColor={colors.night[500]}
               renderNode={(node) => <BracketMatch node={node} />}
             />
-            {champion && (
+            {hasLaterRounds && (
+              <Button
+                isCompact
+                className="ml-4 self-start"
+                variant="secondary"
+                icon="arrow-forward"
+                label={t("bracket.laterRounds")}
+                onPress={() => setStartStage(rounds.at(-1)?.stage)}
+              />
+            )}
+            {champion && !hasLaterRounds && (
               <View accessible className="w-28 items-center gap-1 pl-2">
                 <TrophyMark size={36} />
                 <AppText variant="label" color="action">

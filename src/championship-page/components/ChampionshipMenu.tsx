@@ -1,8 +1,13 @@
 import { router } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useSignedInAction } from "@/auth";
-import { AbuseReportSheet, useChampionship, useChampionshipNavigation } from "@/championship";
-import { ActionMenu, ShareLinkPanel, Sheet } from "@/components/ui";
+import {
+  AbuseReportSheet,
+  ShareLinkSheet,
+  useChampionship,
+  useChampionshipNavigation,
+} from "@/championship";
+import { ActionMenu } from "@/components/ui";
 import { useI18n } from "@/i18n";
 
 export function ChampionshipMenu(): ReactElement {
@@ -34,7 +39,7 @@ export function ChampionshipMenu(): ReactElement {
             title: t("sharing.title"),
             onPress: () => router.push(`/championship/${id}/export`),
           },
-          {
+          !viewer.roles.includes("owner") && {
             icon: "flag-outline",
             title: t("championship.reportAbuse"),
             needsConnection: true,
@@ -42,13 +47,7 @@ export function ChampionshipMenu(): ReactElement {
           },
         ]}
       />
-      <Sheet
-        isOpen={openSheet === "share"}
-        title={t("championship.shareLink")}
-        onClose={closeSheet}
-      >
-        <ShareLinkPanel path={`/championship/${id}`} message={name} />
-      </Sheet>
+      <ShareLinkSheet isOpen={openSheet === "share"} onClose={closeSheet} />
       <AbuseReportSheet isOpen={openSheet === "report"} onClose={closeSheet} />
     </>
   );

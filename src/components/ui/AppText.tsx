@@ -1,6 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { fontStyles } from "@/theme";
 
 const VARIANTS = {
@@ -46,7 +46,8 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={1.6}
       className={clsx(variantClassName, COLOR_CLASSES[color], className)}
-      style={[font, style]}
+      // Not an array: NativeWind for the web appends to it, so a memoized one keeps old classes.
+      style={StyleSheet.flatten([font, style])}
       {...textProps}
     />
   );

@@ -47,7 +47,7 @@ export function Crest({ subject, size = 28 }: Props): ReactElement {
     >
       <Text
         allowFontScaling={false}
-        style={[fontStyles.bold, { color: colors.white, fontSize: size * 0.38 }]}
+        style={{ ...fontStyles.bold, color: colors.white, fontSize: size * 0.38 }}
       >
         {subject && getInitials(subject.name)}
       </Text>

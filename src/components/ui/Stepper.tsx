@@ -65,7 +65,7 @@ export function Stepper({
           onChangeText={handleText}
           onBlur={() => setTypedText(null)}
           className="h-11 w-12 p-0 text-[22px] text-ink"
-          style={[fontStyles.bold, { textAlign: "center" }]}
+          style={{ ...fontStyles.bold, textAlign: "center" }}
         />
         <IconButton
           variant="filled"

@@ -43,12 +43,11 @@ export function TextField({ label, hint, error, ...inputProps }: TextFieldProps)
     <Field label={label} hint={hint} error={error}>
       <TextInput
         aria-label={label}
-
         maxFontSizeMultiplier={1.6}
         textAlignVertical={inputProps.multiline ? "top" : "center"}
         style={fontStyles.regular}
         className={clsx(
-          "rounded-2xl border bg-field px-4 py-3 text-[16px] text-ink placeholder:text-muted",
+          "rounded-2xl border bg-field px-4 py-3 text-[16px] text-ink",
           inputProps.multiline ? "max-h-64 min-h-32" : "min-h-[52px]",
           error ? "border-negative" : "border-transparent",
         )}

@@ -20,7 +20,7 @@ function renderToast({
     action?.onPress();
   }
   return (
-    <View className="w-full max-w-column px-5">
+    <View className="w-full max-w-column px-5" style={{ pointerEvents: action ? "auto" : "none" }}>
       <Surface
         tone="light"
         role="alert"

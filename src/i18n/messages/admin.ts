@@ -109,7 +109,12 @@ export const admin = {
     "Everyone sees it under the table.",
     "Todos veem o motivo abaixo da tabela.",
   ),
+  inviteCaptain: defineText("Invite", "Convidar"),
+  inviteCaptains: defineText("Invite the captains", "Convidar os capitães"),
   reject: defineText("Reject", "Recusar"),
+  rejectMessage: defineText("The captain will be notified.", "O capitão será avisado."),
+  rejectRequest: defineText("Reject request", "Recusar inscrição"),
+  rejectTitle: defineText("Reject {{name}}?", "Recusar {{name}}?"),
   removeModeratorMessage: defineText(
     "They will no longer be able to manage this championship.",
     "A pessoa não poderá mais gerenciar este campeonato.",

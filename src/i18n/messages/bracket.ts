@@ -17,5 +17,6 @@ export const bracket = {
     "{{count}}th in Group {{group}}",
     "{{count}}º do Grupo {{group}}",
   ),
+  laterRounds: defineText("Later rounds", "Próximas fases"),
   startFrom: defineText("Show from", "Mostrar a partir de"),
 };

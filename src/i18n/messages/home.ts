@@ -12,7 +12,7 @@ export const home = {
   ),
   emptyTitle: defineText("Create your first championship", "Crie seu primeiro campeonato"),
   moderator: defineText("Moderator", "Moderador"),
-  needsYou: defineText("Needs you", "Com você"),
+  needsYou: defineText("Needs you", "Pendências"),
   nextMatch: defineText("Next match", "Próximo jogo"),
   owner: defineText("Organizer", "Organizador"),
   pending: defineText("Request pending", "Inscrição pendente"),

@@ -52,6 +52,7 @@ export const match = {
     "This venue is in use at that time: {{match}}.",
     "Este local já está ocupado nesse horário: {{match}}.",
   ),
+  versionInUse: defineText("In use", "Em uso"),
   versions: defineText("What each side says", "O que cada lado diz"),
   voided: defineText("Void: was {{match}}", "Anulado: era {{match}}"),
   yellow: defineText("Yellow card", "Cartão amarelo"),

@@ -4,6 +4,10 @@ export const registration = {
   accept: defineText("Accept", "Aceitar"),
   approved: defineText("{{team}} is in the championship.", "{{team}} está no campeonato."),
   cancelRequest: defineText("Cancel the request", "Cancelar a inscrição"),
+  askForCaptainLink: defineText(
+    "If that team is yours, ask the organizer for its captain link.",
+    "Se esse time é o seu, peça ao organizador o link de capitão.",
+  ),
   captainLink: defineText(
     "You're invited to captain {{teamName}} in {{championshipName}}",
     "Você tem um convite para ser capitão de {{teamName}} em {{championshipName}}",

@@ -7,6 +7,7 @@ export const scheduling = {
   applied: defineText("Schedule saved", "Agenda salva"),
   apply: defineText("Apply schedule", "Aplicar agenda"),
   dayOff: defineText("Day off", "Dia sem jogos"),
+  enterVenue: defineText("Enter the venue's name.", "Informe o nome do local."),
   firstKickOff: defineText("First match starts at", "O primeiro jogo começa às"),
   kickOff: defineText("Start time", "Horário"),
   matchMinutes: defineText("Match length (minutes)", "Duração do jogo (minutos)"),

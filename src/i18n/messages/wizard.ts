@@ -56,7 +56,7 @@ export const wizard = {
   ),
   modality: defineText("Sport", "Modalidade"),
   name: defineText("Championship name", "Nome do campeonato"),
-  namePlaceholder: defineText("Sunday League", "Copa do Bairro"),
+  nameHint: defineText("Such as “Sunday League”.", "Por exemplo, “Copa do Bairro”."),
   numberField: defineText("Number", "Número"),
   openHint: defineText(
     "Listed in Discover. Anyone can ask to join.",

@@ -1,4 +1,3 @@
-import { formatScore } from "@copaviva/core/messages";
 import { listTeamIds, MODALITY_RULES, pickScore, type ReportKind } from "@copaviva/core/model";
 import { restoreResultSnapshot, resultMachine } from "@copaviva/core/results";
 import { useMachine } from "@xstate/react";
@@ -9,7 +8,7 @@ import { useChampionship, useChampionshipNavigation } from "@/championship";
 import { Button, Notice } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import { createId } from "@/lib/createId";
-import { findLatestReport, useReportDraft, type LoadedMatch } from "../hooks";
+import { findLatestReport, useReportDraft, useResultFormatter, type LoadedMatch } from "../hooks";
 
 /** Confirms the opponent's report as it stands, in one tap. */
 export function ConfirmButton({
@@ -20,6 +19,7 @@ export function ConfirmButton({
   onConfirmed: () => void;
 }): ReactElement | null {
   const { t } = useI18n();
+  const formatResult = useResultFormatter();
   const [id] = useState(createId);
   const confirmation = useApiAction("submitReport", onConfirmed);
   const report = findLatestReport(match);
@@ -28,7 +28,7 @@ export function ConfirmButton({
     <Button
       needsConnection
       icon="checkmark"
-      label={t("match.confirm", { score: formatScore(report) })}
+      label={t("match.confirm", { score: formatResult(report) })}
       isLoading={confirmation.isPending}
       onPress={() =>
         confirmation.submit({

@@ -1,7 +1,7 @@
 import type { ReportView } from "@copaviva/core/contract";
 import { isDefined } from "@copaviva/core/lib";
 import { formatScore, formatScoreNote } from "@copaviva/core/messages";
-import { SIDES } from "@copaviva/core/model";
+import { SIDES, type ResultVersion } from "@copaviva/core/model";
 import { areSameSets, isSameScore, subtractEvents } from "@copaviva/core/results";
 import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
@@ -98,12 +98,23 @@ function VersionDetails({
   );
 }
 
+function isSameVersion(left: ResultVersion, right: ResultVersion): boolean {
+  return (
+    isSameScore(left, right) &&
+    areSameSets(left.sets, right.sets) &&
+    left.events.length === right.events.length &&
+    subtractEvents(left.events, right.events).length === 0
+  );
+}
+
 /** Each side's latest version, with the points where they disagree marked. */
 export function VersionComparison({
   match,
+  draftVersion,
   onPick,
 }: {
   match: LoadedMatch;
+  draftVersion?: ResultVersion;
   onPick?: (report: ReportView) => void;
 }): ReactElement | null {
   const { t } = useI18n();
@@ -112,6 +123,8 @@ export function VersionComparison({
     return report && { report, teamName: match.teams[side]?.name };
   }).filter(isDefined);
   if (versions.length === 0) return null;
+  const isPicked = (report: ReportView): boolean =>
+    draftVersion !== undefined && isSameVersion(report, draftVersion);
   return (
     <Section title={t("match.versions")}>
       <View className="flex-row gap-2">
@@ -127,8 +140,9 @@ export function VersionComparison({
             {onPick && (
               <Button
                 isCompact
-                variant="secondary"
-                label={t("match.useVersion")}
+                variant={isPicked(report) ? "primary" : "secondary"}
+                icon={isPicked(report) ? "checkmark" : undefined}
+                label={t(isPicked(report) ? "match.versionInUse" : "match.useVersion")}
                 accessibilityLabel={`${t("match.useVersion")}: ${teamName}`}
                 onPress={() => onPick(report)}
               />

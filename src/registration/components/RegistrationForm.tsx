@@ -1,4 +1,4 @@
-import { nameField, noteField, type InviteView } from "@copaviva/core/contract";
+import { ApiError, nameField, noteField, type InviteView } from "@copaviva/core/contract";
 import { captureDomainError } from "@copaviva/core/messages";
 import type { FormField } from "@copaviva/core/model";
 import { parseFormAnswer } from "@copaviva/core/teams";
@@ -7,7 +7,15 @@ import type { ReactElement } from "react";
 import { useController, useForm, type Control } from "react-hook-form";
 import { z } from "zod";
 import { getErrorMessage, useApiMutation, useCurrentUser } from "@/api";
-import { ChipGroup, Field, FormCard, FormTextField, SubmitButton } from "@/components/ui";
+import {
+  ChipGroup,
+  Field,
+  FormCard,
+  FormTextField,
+  Notice,
+  SubmitButton,
+  useDiscardConfirmation,
+} from "@/components/ui";
 import { LOCALIZED_ISSUES, useI18n } from "@/i18n";
 
 type Values = { name: string; formAnswers: Record<string, string> };
@@ -59,13 +67,16 @@ export function RegistrationForm({
   const captainName = useCurrentUser()?.displayName;
   const { id: championshipId, formFields } = championship;
   const registration = useApiMutation("registerTeam");
-  const { control, handleSubmit } = useForm<Values>({
+  const { control, formState, handleSubmit } = useForm<Values>({
     resolver: zodResolver(createSchema(formFields), LOCALIZED_ISSUES),
     defaultValues: {
       name: "",
       formAnswers: Object.fromEntries(formFields.map((field) => [field.id, ""])),
     },
   });
+  const isNameTaken =
+    registration.error instanceof ApiError && registration.error.body.code === "team_name_taken";
+  useDiscardConfirmation(formState.isDirty);
   return (
     <FormCard>
       <FormTextField
@@ -89,6 +100,7 @@ export function RegistrationForm({
           />
         );
       })}
+      {isNameTaken && <Notice message={t("registration.askForCaptainLink")} />}
       <SubmitButton
         mutation={registration}
         label={t("registration.sendRequest")}

@@ -1,8 +1,13 @@
-import { formatScore } from "@copaviva/core/messages";
 import type { ReactElement } from "react";
 import { Button, Notice } from "@/components/ui";
 import { useI18n } from "@/i18n";
-import { ConfirmButton, findLatestReport, type LoadedMatch } from "@/match";
+import {
+  ConfirmButton,
+  findLatestReport,
+  formatSets,
+  useResultFormatter,
+  type LoadedMatch,
+} from "@/match";
 
 type Props = {
   match: LoadedMatch;
@@ -19,9 +24,11 @@ export function ConflictPanel({
   onKeepDraft,
 }: Props): ReactElement {
   const { t } = useI18n();
+  const formatResult = useResultFormatter();
   const report = findLatestReport(match);
+  const result = report && [formatResult(report), formatSets(report)].filter(Boolean).join(" · ");
   const change = report
-    ? `${t(`match.${report.kind}Entry`, { name: report.byName })}: ${formatScore(report)}.`
+    ? `${t(`match.${report.kind}Entry`, { name: report.byName })}: ${result}.`
     : "";
   return (
     <>

@@ -72,7 +72,7 @@ export function PlayerPad({ player, events, eventTypes, isSuspended, onAdd }: Pr
           </AppText>
         )}
         <View className="flex-1">
-          <AppText variant="strong" color={player ? "ink" : "muted"}>
+          <AppText variant="strong" numberOfLines={2} color={player ? "ink" : "muted"}>
             {name}
           </AppText>
           {isSuspended && (

@@ -68,7 +68,7 @@ export function ReportForm({ match, mode, kind, storedDraft }: Props): ReactElem
   }
 
   const submission = useCorrectionMutation("submitReport", () => {
-    showToast(t("report.received"));
+    showToast(t(kind === "ruling" || kind === "confirm" ? "report.validated" : "report.received"));
     closeForm();
   });
 
@@ -164,6 +164,7 @@ export function ReportForm({ match, mode, kind, storedDraft }: Props): ReactElem
         {mode !== "result" && match.status !== "validated" && (
           <VersionComparison
             match={match}
+            draftVersion={version}
             onPick={
               mode === "ruling"
                 ? (report) => handleChange({ ...draft, ...adoptVersion(report) })

@@ -18,7 +18,7 @@ import { useChampionship } from "@/championship";
 import { Button, ChipGroup, Crest, Field, Stepper } from "@/components/ui";
 import { useI18n } from "@/i18n";
 import type { LoadedMatch } from "@/match";
-import { patchVersion, setScore, type SectionProps } from "../draftEdits";
+import { patchVersion, setScore, setSetScores, type SectionProps } from "../draftEdits";
 
 type PairProps = {
   label: string;
@@ -52,8 +52,7 @@ function ScorePair({ label, match, max, getValue, onChange }: PairProps): ReactE
 function SetFields({ match, content, onChange }: SectionProps): ReactElement {
   const { t } = useI18n();
   const { sets } = content.version;
-  const setSets = (nextSets: SetScore[]): void =>
-    onChange(patchVersion(content, { sets: nextSets }));
+  const setSets = (nextSets: SetScore[]): void => onChange(setSetScores(content, nextSets));
   return (
     <>
       {sets.map((set, index) => (

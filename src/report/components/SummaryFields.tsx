@@ -90,6 +90,9 @@ export function SummaryFields({
         )}
         <AppText variant="caption" color="muted">
           {t(`report.${rules.scoreUnit}PadHint`)}
+          {!confirmingSide &&
+            rules.eventTypes.includes("own_goal") &&
+            ` ${t("report.ownGoalHint")}`}
         </AppText>
         {[...listRosterInOrder(players, team.id), ...(rules.hasScorers ? [null] : [])].map(
           (player) => (

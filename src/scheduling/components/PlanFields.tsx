@@ -163,6 +163,7 @@ function OneDayFields({ plan, errors, onChange }: Props): ReactElement {
 
 export function PlanFields(props: Props): ReactElement {
   const { plan, errors, onChange } = props;
+  const isVenueMissing = plan.venues.every((venue) => !venue.trim());
   const { t, language } = useI18n();
   return (
     <FormCard>
@@ -179,7 +180,7 @@ export function PlanFields(props: Props): ReactElement {
         addLabel={t("scheduling.addVenue")}
         values={plan.venues}
         minimumCount={1}
-        error={errors.venues?.[0]}
+        error={errors.venues && isVenueMissing ? t("scheduling.enterVenue") : errors.venues?.[0]}
         onChange={(venues) => onChange({ venues })}
         renderInput={({ onChange: onChangeText, ...fieldProps }) => (
           <TextField autoCapitalize="words" onChangeText={onChangeText} {...fieldProps} />

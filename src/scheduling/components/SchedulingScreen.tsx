@@ -6,15 +6,15 @@ import { useApiMutation, useDraft, type Draft } from "@/api";
 import { NoFixturesMessage, useChampionship } from "@/championship";
 import { FormBody, Notice, Screen, SubmitButton } from "@/components/ui";
 import { LOCALIZED_ISSUES, useI18n } from "@/i18n";
-import { toScheduleOptions, type SchedulePlan } from "../schedulePlan";
+import { listDefaultTimes, toScheduleOptions, type SchedulePlan } from "../schedulePlan";
 import { PlanFields } from "./PlanFields";
 import { ProposalScreen } from "./ProposalScreen";
 
-const DEFAULT_PLAN: Omit<SchedulePlan, "startDate" | "matchMinutes"> = {
+const DEFAULT_PLAN: Omit<SchedulePlan, "startDate" | "matchMinutes" | "times"> = {
   kind: "weekly",
   venues: [""],
   weekdays: [6],
-  times: ["09:00", "10:00", "11:00", "12:00"],
+
   excludedDates: [],
   restHours: 0,
   restMinutes: 15,
@@ -28,6 +28,7 @@ function SchedulePlanner({ draft }: { draft: Draft<SchedulePlan> }): ReactElemen
   const [plan, setPlan] = useState<SchedulePlan>(() => ({
     ...DEFAULT_PLAN,
     matchMinutes,
+    times: listDefaultTimes(matchMinutes),
     ...draft.value,
     startDate: addDays(toLocalDateTime(Date.now(), timeZone).date, 1),
   }));

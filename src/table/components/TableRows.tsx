@@ -96,59 +96,66 @@ export function TeamStanding({ row, layout, isLast, explainsTies = true }: RowPr
       onPress={() => openTeam(row.teamId)}
       accessibilityHint={row.qualifies ? t("table.qualifies") : undefined}
       className={clsx(
-        "min-h-12 flex-row items-center border-t border-field bg-card px-2 py-1.5 active:opacity-70",
+        "min-h-12 justify-center border-t border-field bg-card px-2 py-1.5 active:opacity-70",
         isLast && "rounded-b-card",
       )}
     >
-      <AppText
-        variant="tag"
-        color={row.qualifies ? "ink" : "muted"}
-        maxFontSizeMultiplier={FIGURE_FONT_SCALE}
-        className={clsx(
-          "mr-2 w-6 overflow-hidden rounded-lg py-1 text-center",
-          row.qualifies && "bg-brand-400",
-        )}
-      >
-        {row.position}
-      </AppText>
-      {layout === "summary" && <Crest subject={findTeam(championship, row.teamId)} />}
-      <View className={clsx("flex-1", layout === "summary" && "ml-2")}>
-        <AppText testID="team-name" variant="strong" color={row.isWithdrawn ? "muted" : "ink"}>
-          {row.teamName}
+      <View className="flex-row items-center">
+        <AppText
+          variant="tag"
+          color={row.qualifies ? "ink" : "muted"}
+          maxFontSizeMultiplier={FIGURE_FONT_SCALE}
+          className={clsx(
+            "mr-2 w-6 overflow-hidden rounded-lg py-1 text-center",
+            row.qualifies && "bg-brand-400",
+          )}
+        >
+          {row.position}
         </AppText>
-        {row.isWithdrawn && (
-          <AppText variant="caption" color="muted">
-            {t("team.withdrawn")}
-          </AppText>
-        )}
-        {criterion ? (
-          <AppText variant="caption" color="muted">
-            {t("table.behindOn", { criterion })}
-          </AppText>
-        ) : null}
-      </View>
-      {layout === "form" && <FormDots form={row.form} />}
-      {listColumns(layout, championship.modality, language).map(
-        ({ heading, className, getValue }) => (
+        {layout === "summary" && <Crest subject={findTeam(championship, row.teamId)} />}
+        <View className={clsx("flex-1", layout === "summary" && "ml-2")}>
           <AppText
-            key={heading}
-            color="muted"
-            maxFontSizeMultiplier={FIGURE_FONT_SCALE}
-            className={clsx("text-center", className)}
+            testID="team-name"
+            numberOfLines={layout === "full" ? 2 : undefined}
+            variant="strong"
+            color={row.isWithdrawn ? "muted" : "ink"}
           >
-            {getValue(row)}
+            {row.teamName}
           </AppText>
-        ),
-      )}
-      <AppText
-        testID="points"
-        variant="button"
-        color="action"
-        maxFontSizeMultiplier={FIGURE_FONT_SCALE}
-        className="w-9 text-center"
-      >
-        {row.points}
-      </AppText>
+          {row.isWithdrawn && (
+            <AppText variant="caption" color="muted">
+              {t("team.withdrawn")}
+            </AppText>
+          )}
+        </View>
+        {layout === "form" && <FormDots form={row.form} />}
+        {listColumns(layout, championship.modality, language).map(
+          ({ heading, className, getValue }) => (
+            <AppText
+              key={heading}
+              color="muted"
+              maxFontSizeMultiplier={FIGURE_FONT_SCALE}
+              className={clsx("text-center", className)}
+            >
+              {getValue(row)}
+            </AppText>
+          ),
+        )}
+        <AppText
+          testID="points"
+          variant="button"
+          color="action"
+          maxFontSizeMultiplier={FIGURE_FONT_SCALE}
+          className="w-9 text-center"
+        >
+          {row.points}
+        </AppText>
+      </View>
+      {criterion ? (
+        <AppText variant="caption" color="muted" className="pl-8">
+          {t("table.behindOn", { criterion })}
+        </AppText>
+      ) : null}
     </Pressable>
   );
 }

@@ -28,7 +28,7 @@ export function BasicsFields({ hasStarted }: { hasStarted: boolean }): ReactElem
         control={control}
         name="name"
         label={t("wizard.name")}
-        placeholder={t("wizard.namePlaceholder")}
+        hint={t("wizard.nameHint")}
         autoCapitalize="words"
       />
       <CityField

@@ -10,11 +10,8 @@ const TieBreakerList = lazy(async () => ({
   default: (await import("./TieBreakerList")).TieBreakerList,
 }));
 
-export function PointsFields(): ReactElement {
+function TableFields(): ReactElement {
   const { t } = useI18n();
-  const { hasCards } = MODALITY_RULES[useSetting("modality").value];
-  const suspensionsEnabled = useSetting("suspensionsEnabled");
-  const yellowCardLimit = useSetting("yellowCardLimit");
   return (
     <>
       <View className="gap-2">
@@ -25,6 +22,19 @@ export function PointsFields(): ReactElement {
       <Suspense fallback={<Spinner />}>
         <TieBreakerList />
       </Suspense>
+    </>
+  );
+}
+
+export function PointsFields(): ReactElement {
+  const { t } = useI18n();
+  const { hasCards } = MODALITY_RULES[useSetting("modality").value];
+  const suspensionsEnabled = useSetting("suspensionsEnabled");
+  const yellowCardLimit = useSetting("yellowCardLimit");
+  const hasTable = useSetting("format").value !== "knockout";
+  return (
+    <>
+      {hasTable && <TableFields />}
       <Stepper
         label={t("wizard.walkoverScore")}
         max={LIMITS.score}

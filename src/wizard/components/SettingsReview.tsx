@@ -35,14 +35,16 @@ export function SettingsReview({ onEdit }: { onEdit: (step: SettingsStep) => voi
           title={describeFormat(normalizeFormat(settings), t, language)}
           onPress={() => onEdit("format")}
         />
-        <ListRow
-          icon="podium-outline"
-          title={t("table.pointsRule", { pointsWin, pointsDraw, pointsLoss })}
-          subtitle={tieBreakers
-            .map((item) => formatTieBreaker(item, modality, language))
-            .join(" › ")}
-          onPress={() => onEdit("points")}
-        />
+        {settings.format !== "knockout" && (
+          <ListRow
+            icon="podium-outline"
+            title={t("table.pointsRule", { pointsWin, pointsDraw, pointsLoss })}
+            subtitle={tieBreakers
+              .map((item) => formatTieBreaker(item, modality, language))
+              .join(" › ")}
+            onPress={() => onEdit("points")}
+          />
+        )}
         <ListRow
           icon="people-outline"
           title={t(`wizard.${registration}Mode`)}

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import {
+  createNames,
   drawGroups,
   drawKnockout,
-  createNames,
   type TestChampionship,
 } from "../../__tests__/TestChampionship";
 import {

@@ -34,6 +34,8 @@ test.each([
   ["1º de Maio\n15 de Novembro\n\nSub-20", ["1º de Maio:", "15 de Novembro:", "Sub-20:"]],
   ["Times confirmados:\n1. Leões\n2 - Tigres", ["Leões:", "Tigres:"]],
   ["Leões; Tigres", ["Leões:", "Tigres:"]],
+  ["6º - Manhã\n6º - Tarde", ["6º - Manhã:", "6º - Tarde:"]],
+  ["1-A\n2-A\n3-A", ["1-A:", "2-A:", "3-A:"]],
   ["Total 90\n1860", ["Total 90:", "1860:"]],
   ["Copa 2027\nNº,Nome,Capitão\n1,Leões,Ana\n2,Tigres,Bia", ["Leões:", "Tigres:"]],
   [

@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import {
+  createNames,
   drawGroups,
   drawKnockout,
   drawLeague,
-  createNames,
   TestChampionship,
 } from "../../__tests__/TestChampionship";
 import type { ScheduleOptions } from "../../contract";
