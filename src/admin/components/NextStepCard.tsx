@@ -40,7 +40,7 @@ export function NextStepCard({
   const inviteCaptains = teams.some((team) => team.captainName === null)
     ? { label: t("admin.inviteCaptains"), onPress: () => openAdmin("teams") }
     : undefined;
-  const shareLink = { label: t("championship.shareLink"), onPress: () => setIsSharing(true) };
+  const shareLink = { label: t("admin.shareLink"), onPress: () => setIsSharing(true) };
   const actions: Record<NextStep, [ButtonProps, ...(ButtonProps | undefined)[]]> = {
     requests: [{ label: t("admin.reviewRequests"), onPress: () => openAdmin("teams") }],
     teams: [addTeams, openRegistration],

@@ -143,6 +143,7 @@ export const admin = {
   scheduleStepTitle: defineText("Set the dates", "Marque as datas"),
   seeds: defineText("Seeds", "Cabeças de chave"),
   settings: defineText("Settings", "Configurações"),
+  shareLink: defineText("Share the championship", "Divulgar o campeonato"),
   shareInvite: defineText("Share the invite", "Compartilhar o convite"),
   sponsorLogoHint: defineText("Add its logo from the menu", "Adicione o logo pelo menu"),
   sponsorName: defineText("Sponsor's name", "Nome do patrocinador"),
