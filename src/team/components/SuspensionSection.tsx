@@ -20,7 +20,9 @@ export function SuspensionSection({
   const { t } = useI18n();
   const championship = useChampionship();
   const { openPlayer } = useChampionshipNavigation();
-  const players = usePlayers();
+  const players = usePlayers().filter(
+    (player) => !player.isRemoved && teamIds.includes(player.teamId),
+  );
   const { suspensions = [], atRisk = [] } = useChampionshipQuery("getSuspensions").data ?? {};
   const entries = [
     ...suspensions
@@ -29,9 +31,7 @@ export function SuspensionSection({
     ...atRisk.map(({ playerId }) => ({ playerId, reason: t("team.atRisk") })),
   ].flatMap(({ playerId, reason }) => {
     const player = players.find(({ id }) => id === playerId);
-    return player && !player.isRemoved && teamIds.includes(player.teamId)
-      ? [{ player, reason }]
-      : [];
+    return player ? [{ player, reason }] : [];
   });
   if (entries.length === 0) return null;
   return (
