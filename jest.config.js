@@ -30,6 +30,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // Each worker starts servers, and many would exceed PostgreSQL's default max_connections.
+  maxWorkers: 2,
   projects: [
     createNodeProject("core", ["<rootDir>/core"]),
     createNodeProject("server", ["<rootDir>/server/src", "<rootDir>/test/api"]),
